@@ -1,0 +1,2 @@
+export { PlatformContext, usePlatform } from './context';
+export type * from './types';
