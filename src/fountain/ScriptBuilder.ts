@@ -1,0 +1,166 @@
+import { DELIMITER_LENGTH } from './comments';
+import { PLAIN_STYLE } from './emphasis';
+import { getLineRuns } from './inline';
+import { getLineLayout, type LineLayout } from './lineLayout';
+import type {
+  ElementType,
+  FountainLine,
+  Script,
+  ScriptElement,
+  TextRange,
+} from './types';
+
+const MULTILINE_TYPES: readonly ElementType[] = [
+  'action',
+  'dialogue',
+  'lyric',
+  'centered',
+];
+
+/** Reads a delimited part of `line` without its delimiters. */
+function readDelimited(
+  line: FountainLine,
+  range: TextRange,
+  openingLength: number,
+): string {
+  return line.text.slice(range.from + openingLength, range.to - 1).trim();
+}
+
+/** Groups consecutive lines into title page fields and elements. */
+export class ScriptBuilder {
+  readonly script: Script = { titlePage: [], elements: [] };
+  /** The latest element, until a blank line follows it. */
+  private currentElement: ScriptElement | null = null;
+  /** The latest speech, until a printed element of another kind follows it. */
+  private speech: ScriptElement[] = [];
+  private blankLineCount = 0;
+  private blankRunLength = 0;
+  private noteLines: string[] = [];
+  private noteFrom = 0;
+
+  addLine(line: FountainLine): void {
+    if (line.type === 'blank') {
+      this.currentElement = null;
+      this.blankRunLength += 1;
+      this.blankLineCount = Math.max(this.blankLineCount, this.blankRunLength);
+      return;
+    }
+    this.blankRunLength = 0;
+    if (line.type === 'titleKey' || line.type === 'titleValue') {
+      this.addTitleLine(line);
+    } else if (line.type !== 'note' && line.type !== 'boneyard') {
+      this.addElementLine(line, line.type);
+    }
+    if (line.comments.length > 0) {
+      this.addNotes(line);
+    }
+  }
+
+  private addTitleLine(line: FountainLine): void {
+    const { titlePage } = this.script;
+    const layout = getLineLayout(line);
+    if (layout.prefix) {
+      titlePage.push({ key: readDelimited(line, layout.prefix, 0), lines: [] });
+    }
+    const runs = getLineRuns(line, layout);
+    if (runs.length > 0) {
+      titlePage[titlePage.length - 1]?.lines.push({ from: line.from, runs });
+    }
+  }
+
+  private addElementLine(line: FountainLine, type: ElementType): void {
+    const layout = getLineLayout(line);
+    const elementLine = { from: line.from, runs: getLineRuns(line, layout) };
+    if (this.currentElement?.type === type && MULTILINE_TYPES.includes(type)) {
+      this.currentElement.lines.push(elementLine);
+      this.currentElement.to = line.to;
+      return;
+    }
+    const element: ScriptElement = {
+      type,
+      from: line.from,
+      to: line.to,
+      lines: [elementLine],
+      blankLinesBefore: this.blankLineCount,
+      isInSpeech: line.nextContext === 'speech',
+    };
+    if (type === 'sceneHeading' && layout.suffix) {
+      element.sceneNumber = readDelimited(line, layout.suffix, 1);
+    }
+    if (type === 'section' && layout.prefix) {
+      element.depth = layout.prefix.to - layout.prefix.from;
+    }
+    if (isPrintedElement(element)) {
+      this.blankLineCount = 0;
+      this.trackSpeech(element, layout);
+    }
+    this.script.elements.push(element);
+    this.currentElement = element;
+  }
+
+  private trackSpeech(element: ScriptElement, layout: LineLayout): void {
+    const previousCue: ScriptElement | undefined = this.speech[0];
+    if (element.type === 'character') {
+      if (layout.suffix && previousCue && !previousCue.dualColumn) {
+        for (const part of this.speech) {
+          part.dualColumn = 'left';
+        }
+        element.dualColumn = 'right';
+      }
+      this.speech = [element];
+    } else if (element.isInSpeech) {
+      if (previousCue?.dualColumn) {
+        element.dualColumn = previousCue.dualColumn;
+      }
+      this.speech.push(element);
+    } else if (previousCue) {
+      this.speech = [];
+    }
+  }
+
+  private addNotes(line: FountainLine): void {
+    for (const comment of line.comments) {
+      if (comment.kind !== 'note') {
+        continue;
+      }
+      let { from, to } = comment;
+      if (comment.hasOpeningDelimiter) {
+        this.noteLines = [];
+        this.noteFrom = line.from + from;
+        from += DELIMITER_LENGTH;
+      }
+      if (comment.hasClosingDelimiter) {
+        to -= DELIMITER_LENGTH;
+      }
+      this.noteLines.push(line.text.slice(from, to).trim());
+      if (comment.hasClosingDelimiter) {
+        this.finishNote(line.from + comment.to);
+      }
+    }
+  }
+
+  private finishNote(to: number): void {
+    if (this.currentElement) {
+      this.currentElement.notes ??= [];
+      this.currentElement.notes.push(this.noteLines.join('\n'));
+      return;
+    }
+    const from = this.noteFrom;
+    this.script.elements.push({
+      type: 'note',
+      from,
+      to,
+      lines: this.noteLines.map(text => ({
+        from,
+        runs: text ? [{ text, ...PLAIN_STYLE }] : [],
+      })),
+      blankLinesBefore: this.blankLineCount,
+      isInSpeech: false,
+    });
+  }
+}
+
+/** False for sections, synopses and notes. */
+export function isPrintedElement({ type }: ScriptElement): boolean {
+  return type !== 'section' && type !== 'synopsis' && type !== 'note';
+}

@@ -1,0 +1,88 @@
+import {
+  maskComments,
+  NO_COMMENTS,
+  scanComments,
+  type CommentState,
+  type LineSource,
+} from './comments';
+import { classifyLine, getNextContext } from './syntax';
+import type { LineContext, LineType } from './types';
+
+/** A line's type, and all that the following lines need to know about it. */
+export interface LineState {
+  readonly type: LineType;
+  readonly nextContext: LineContext;
+  readonly commentState: CommentState;
+}
+
+export const INITIAL_LINE_STATE: LineState = {
+  type: 'blank',
+  nextContext: 'start',
+  commentState: NO_COMMENTS,
+};
+
+/** Reports whether the first line after `number` that is not a comment has text. */
+function isBeforeText(
+  source: LineSource,
+  number: number,
+  commentState: CommentState,
+): boolean {
+  let state = commentState;
+  for (let next = number + 1; next <= source.lineCount; next++) {
+    const text = source.getLineText(next);
+    state = scanComments(source, next, text, state);
+    if (maskComments(text, state.comments).trim() !== '') {
+      return true;
+    }
+    if (state.comments.length === 0) {
+      return false;
+    }
+  }
+  return false;
+}
+
+export function scanLine(
+  source: LineSource,
+  number: number,
+  previous: LineState,
+): LineState {
+  const text = source.getLineText(number);
+  const commentState = scanComments(
+    source,
+    number,
+    text,
+    previous.commentState,
+  );
+  const { comments } = commentState;
+  const visibleText = maskComments(text, comments);
+  const type =
+    comments.length > 0 && visibleText === ''
+      ? comments[0].kind
+      : classifyLine(visibleText, previous.nextContext, () =>
+          isBeforeText(source, number, commentState),
+        );
+  const nextContext = getNextContext(type, previous.nextContext);
+  return { type, nextContext, commentState };
+}
+
+/** Reports whether equal text after the two lines parses equally. */
+export function haveSameContinuation(a: LineState, b: LineState): boolean {
+  return (
+    a.nextContext === b.nextContext &&
+    a.commentState.openComment === b.commentState.openComment &&
+    a.commentState.hasUnclosedNote === b.commentState.hasUnclosedNote
+  );
+}
+
+/**
+ * Reports whether the scan of an earlier line can have read past this line, in
+ * search of a note's end or of the text that makes a cue.
+ */
+export function isInsideLookahead({ type, commentState }: LineState): boolean {
+  return (
+    type === 'note' ||
+    type === 'boneyard' ||
+    commentState.openComment === 'note' ||
+    commentState.hasUnclosedNote
+  );
+}
