@@ -3,6 +3,7 @@ const esModulePackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@formatjs',
+  '@exodus',
   'lucide-react-native',
   'uuid',
 ];

@@ -1,0 +1,1 @@
+export { ToastProvider, useShowToast, type Toast } from './ToastProvider';

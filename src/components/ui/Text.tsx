@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { textStyles, useTheme, type ColorName } from '../../theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof textStyles;
+  color?: ColorName;
+  weight?: '400' | '500' | '600' | '700';
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        textStyles[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontWeight: weight },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const beats = {} as const;
