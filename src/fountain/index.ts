@@ -7,3 +7,23 @@ export { getElementText, parseScript, readScript } from './script';
 export { isPrintedElement } from './ScriptBuilder';
 export { classifyLine, isUpperCase } from './syntax';
 export type * from './types';
+export { getCompletions, type Completion } from './completion';
+export { CompletionIndex } from './CompletionIndex';
+export { formatLine, type LineOptions } from './formatLine';
+export { createPlainRuns } from './formatRuns';
+export {
+  formatPlainText,
+  formatScript,
+  type DraftElement,
+  type DraftScript,
+  type DraftTitleField,
+} from './formatScript';
+export {
+  findOutlineIndex,
+  getOutline,
+  getScenes,
+  type OutlineItem,
+  type OutlineScene,
+  type OutlineSection,
+} from './outline';
+export { parseSceneHeading, type SceneHeading } from './sceneHeading';

@@ -1,4 +1,5 @@
 import { maskComments } from './comments';
+import { endsWithMark } from './syntax';
 import type { FountainLine, TextRange } from './types';
 
 const SCENE_NUMBER = /#[\p{L}\p{M}\p{N}.-]+#$/u;
@@ -33,7 +34,7 @@ function getSuffixLength(type: FountainLine['type'], text: string): number {
         ? (SCENE_NUMBER.exec(text)?.[0].length ?? 0)
         : 0;
     case 'character':
-      return text.endsWith('^') && !text.endsWith('\\^') ? 1 : 0;
+      return endsWithMark(text, '^') ? 1 : 0;
     case 'centered':
       return 1;
     default:

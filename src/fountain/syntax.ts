@@ -25,6 +25,11 @@ export function isUpperCase(text: string): boolean {
   );
 }
 
+/** Reports whether `text` ends with `mark`, and no backslash escapes it. */
+export function endsWithMark(text: string, mark: string): boolean {
+  return text.endsWith(mark) && text[text.length - 2] !== '\\';
+}
+
 function classifySpeechLine(content: string): LineType {
   if (content.startsWith('(') && content.endsWith(')')) {
     return 'parenthetical';
@@ -48,7 +53,7 @@ function getForcedType(content: string): LineType | undefined {
     case '=':
       return PAGE_BREAK.test(content) ? 'pageBreak' : 'synopsis';
     case '>':
-      return content.endsWith('<') ? 'centered' : 'transition';
+      return endsWithMark(content, '<') ? 'centered' : 'transition';
     case '.':
       return FORCED_SCENE_HEADING.test(content) ? 'sceneHeading' : undefined;
     default:
