@@ -1,0 +1,1 @@
+"""Development entry points, stand-ins and test logins. Never deployed."""

@@ -1,0 +1,1 @@
+"""The Sceneway API and its background workers."""

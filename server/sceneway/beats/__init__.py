@@ -1,0 +1,1 @@
+"""Cloud sync of beat cards."""

@@ -1,0 +1,1 @@
+"""Store subscriptions, which grant the Pro tier."""

@@ -1,0 +1,3 @@
+"""Background tasks and their schedule."""
+
+SCHEDULE: dict[str, dict[str, object]] = {}

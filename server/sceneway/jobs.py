@@ -1,0 +1,42 @@
+"""Celery. Each feature declares its `shared_task` functions and `SCHEDULE` in `tasks.py`."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from sceneway.ai import tasks as ai_tasks
+from sceneway.auth import tasks as auth_tasks
+from sceneway.beats import tasks as beat_tasks
+from sceneway.billing import tasks as billing_tasks
+from sceneway.config import Settings
+from sceneway.memos import tasks as memo_tasks
+from sceneway.sync import tasks as sync_tasks
+
+SCHEDULE = {
+    **ai_tasks.SCHEDULE,
+    **auth_tasks.SCHEDULE,
+    **beat_tasks.SCHEDULE,
+    **billing_tasks.SCHEDULE,
+    **memo_tasks.SCHEDULE,
+    **sync_tasks.SCHEDULE,
+}
+
+
+def init_celery(app: Flask, settings: Settings) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Generic only in the stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery("sceneway", task_cls=AppContextTask)
+    celery.conf.update(
+        broker_url=settings.redis_url,
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_connection_retry_on_startup=True,
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+        beat_schedule=SCHEDULE,
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery

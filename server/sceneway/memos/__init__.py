@@ -1,0 +1,1 @@
+"""Voice memo storage and transcription."""

@@ -1,0 +1,22 @@
+"""The base class of request and response bodies."""
+
+import re
+
+from pydantic import BaseModel, ConfigDict, field_validator
+from pydantic.alias_generators import to_camel
+
+# PostgreSQL's text type can store neither NUL nor a lone surrogate.
+UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+
+
+class ApiModel(BaseModel):
+    """snake_case in Python, camelCase in JSON."""
+
+    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True, from_attributes=True)
+
+    @field_validator("*")
+    @classmethod
+    def reject_unstorable_text(cls, value: object) -> object:
+        if isinstance(value, str) and UNSTORABLE_CHARACTER.search(value):
+            raise ValueError("text must contain no NUL and no lone surrogate")
+        return value
