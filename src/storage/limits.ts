@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { InvalidTitleError, ScriptTooLongError } from './errors';
@@ -53,4 +54,8 @@ export function assertScriptLength(length: number): void {
   if (length > MAX_SCRIPT_LENGTH) {
     throw new ScriptTooLongError(length, MAX_SCRIPT_LENGTH);
   }
+}
+
+export function getPurgeTime(deletedAt: number): number {
+  return deletedAt + DELETED_RETENTION_DAYS * millisecondsInDay;
 }

@@ -90,12 +90,7 @@ export type ScriptEvent =
   | ({ type: 'edited'; scriptId: string } & DocumentChange)
   | {
       type:
-        | 'created'
-        | 'renamed'
-        | 'deleted'
-        | 'restored'
-        | 'purged'
-        | 'recovered';
+        'created' | 'renamed' | 'deleted' | 'restored' | 'purged' | 'recovered';
       scriptId: string;
       origin: ChangeOrigin;
     };
@@ -115,11 +110,7 @@ export interface ScriptAttachment {
 }
 
 export type SnapshotReason =
-  | 'automatic'
-  | 'named'
-  | 'beforeRestore'
-  | 'beforeMerge'
-  | 'beforeDeletion';
+  'automatic' | 'named' | 'beforeRestore' | 'beforeMerge' | 'beforeDeletion';
 
 export interface SnapshotSummary {
   id: string;
