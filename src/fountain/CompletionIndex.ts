@@ -117,6 +117,16 @@ export class CompletionIndex {
       .sort((a, b) => b.count - a.count);
   }
 
+  /** Returns the characters, most cues first, with equivalent spellings merged. */
+  getCharacters(): Term[] {
+    const characters = new Map<string, Term>();
+    for (const term of this.getTerms('character')) {
+      const { text, count } = characters.get(term.key) ?? { ...term, count: 0 };
+      characters.set(term.key, { ...term, text, count: count + term.count });
+    }
+    return [...characters.values()].sort((a, b) => b.count - a.count);
+  }
+
   /** Reports whether a cue, other than one on `ignoredLine`, has `name`. */
   hasCharacter(name: string, ignoredLine?: FountainLine): boolean {
     const key = getComparisonKey(name.trim());

@@ -14,6 +14,7 @@ export interface LineOptions {
   depth?: number;
 }
 
+const NON_ASCII_CHARACTER = /[^\t -~]/;
 const INVALID_SCENE_NUMBER_CHARACTERS = /[^\p{L}\p{M}\p{N}.-]+/gu;
 
 function escapeFinalMark(text: string, mark: string): string {
@@ -33,7 +34,13 @@ function addMarkIfNeeded(
   const isInferred =
     !text.trimStart().startsWith(mark) &&
     classifyLine(text, context, () => isBeforeText) === type;
-  return isInferred ? text : mark + text;
+  // Other parsers take caseless text for a cue, and miss a cue that is not ASCII.
+  const isAmbiguous =
+    isFirstLine &&
+    isBeforeText &&
+    NON_ASCII_CHARACTER.test(text) &&
+    (type === 'character' || text === text.toUpperCase());
+  return isInferred && !isAmbiguous ? text : mark + text;
 }
 
 /**

@@ -8,7 +8,7 @@ export { isPrintedElement } from './ScriptBuilder';
 export { classifyLine, isUpperCase } from './syntax';
 export type * from './types';
 export { getCompletions, type Completion } from './completion';
-export { CompletionIndex } from './CompletionIndex';
+export { CompletionIndex, type Term } from './CompletionIndex';
 export { formatLine, type LineOptions } from './formatLine';
 export { createPlainRuns } from './formatRuns';
 export {
@@ -19,11 +19,17 @@ export {
   type DraftTitleField,
 } from './formatScript';
 export {
+  filterOutline,
   findOutlineIndex,
   getOutline,
+  getSceneLabel,
   getScenes,
   type OutlineItem,
   type OutlineScene,
   type OutlineSection,
 } from './outline';
 export { parseSceneHeading, type SceneHeading } from './sceneHeading';
+export { moveScene } from './moveScene';
+export { findNameOccurrences, renameCharacter } from './renameCharacter';
+export { getStatistics, type NamedCount, type ScriptStatistics } from './statistics';
+export { readTitleValues, TITLE_FIELD_NAMES, writeTitleValues, type TitleFieldName, type TitleValues } from './titlePage';

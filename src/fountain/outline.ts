@@ -1,4 +1,4 @@
-import { getComparisonKey } from '../text/comparison';
+import { getComparisonKey, includesQuery } from '../text/comparison';
 import { parseCue } from './cue';
 import type { FountainDocument } from './FountainDocument';
 import { getPlainText } from './inline';
@@ -92,4 +92,34 @@ export function findOutlineIndex(
 ): number {
   const nextIndex = items.findIndex(item => item.from > offset);
   return (nextIndex < 0 ? items.length : nextIndex) - 1;
+}
+
+export interface OutlineFilter {
+  /** Matches headings, synopses, scene numbers and speakers' names. */
+  query: string;
+  /** The comparison key of a character who must speak in the scene. */
+  characterKey: string | null;
+}
+
+export function filterOutline(
+  outline: readonly OutlineItem[],
+  { query, characterKey }: OutlineFilter,
+): OutlineItem[] {
+  return outline.filter(item => {
+    const scene = item.kind === 'scene' ? item : undefined;
+    if (characterKey !== null && !scene?.characters.has(characterKey)) {
+      return false;
+    }
+    const names = scene?.characters.values() ?? [];
+    return (
+      query.trim() === '' ||
+      (scene && getSceneLabel(scene) === query.trim()) ||
+      includesQuery([item.title, item.synopsis, ...names].join('\n'), query)
+    );
+  });
+}
+
+/** Returns the scene's written number, or else its position. */
+export function getSceneLabel(scene: OutlineScene): string {
+  return scene.sceneNumber ?? String(scene.ordinal);
 }

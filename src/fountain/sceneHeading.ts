@@ -12,6 +12,8 @@ export interface SceneHeading {
   /** The text after the location, such as `NIGHT (1973)`, or ''. */
   readonly timeOfDay: string;
   readonly daylight: Daylight;
+  /** True when the time only refers to the previous scene, as `LATER` does. */
+  readonly isContinuation: boolean;
 }
 
 /** A dash that separates the parts of a heading, with its white space. */
@@ -81,11 +83,13 @@ export function parseSceneHeading(text: string): SceneHeading {
   const timeOfDay = separator
     ? rest.slice(separator.index + separator[0].length).trim()
     : '';
+  const daylight = findDaylight(timeOfDay);
   return {
     prefix,
     setting: getSetting(prefix),
     location: rest.slice(0, separator?.index).trim(),
     timeOfDay,
-    daylight: findDaylight(timeOfDay) ?? 'unspecified',
+    daylight: daylight ?? 'unspecified',
+    isContinuation: daylight === 'unspecified',
   };
 }
