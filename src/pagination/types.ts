@@ -1,4 +1,5 @@
 /** All lengths are in points, measured from the top left corner of the page. */
+import type { TextRun } from '../fountain';
 
 export type PaperSize = 'letter' | 'a4';
 
@@ -11,12 +12,7 @@ export interface LayoutOptions {
   fallbackTitle: string;
 }
 
-export interface TextRun {
-  text: string;
-  bold: boolean;
-  italic: boolean;
-  underline: boolean;
-}
+export type { TextRun };
 
 export type LineKind =
   | 'sceneHeading'
@@ -46,7 +42,7 @@ export interface PageLine {
   direction: TextDirection;
   /** In logical order. */
   runs: readonly TextRun[];
-  /** Where the line starts in the source; null for generated text. */
+  /** The offset of the source line; null for generated text. */
   sourceOffset: number | null;
 }
 

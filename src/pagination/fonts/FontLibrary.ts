@@ -167,7 +167,11 @@ export class FontLibrary {
         previous.text += character;
       } else if (!INVISIBLE_CHARACTER.test(character)) {
         let family = this.familyByCharacter.get(character) ?? COURIER;
-        if (usesCousine && isCourierText(character) && /\p{L}/u.test(character)) {
+        if (
+          usesCousine &&
+          isCourierText(character) &&
+          /\p{L}/u.test(character)
+        ) {
           family = COUSINE;
         }
         if (previous?.family === family) {

@@ -1,0 +1,84 @@
+import type { FountainDocument } from '../fountain';
+import type { Block, PlacedBlock } from './block';
+import { BlockBuilder } from './BlockBuilder';
+import type { FontLibrary } from './fonts/FontLibrary';
+import { PAPERS } from './geometry';
+import { PageBreaker } from './PageBreaker';
+import { collectNonCourierText, readPrintedElements } from './printedElements';
+import type { TaskSlicer } from './task';
+import type { PaperSize } from './types';
+
+const MIN_CHUNK_LINE_COUNT = 16;
+
+export type ResumePoint = Pick<Block, 'sourceOffset' | 'previousSpeaker'>;
+
+export interface PaginationRequest {
+  document: FountainDocument;
+  paperSize: PaperSize;
+  fonts: FontLibrary;
+  slicer: TaskSlicer;
+  /** The first block of a page, when it is not a remainder. */
+  resumePoint?: ResumePoint;
+  onPage: (page: readonly PlacedBlock[]) => void;
+  /** Checked between chunks of lines; true ends pagination early. */
+  shouldStop?: () => boolean;
+}
+
+/** Returns the line that ends an element outside dual dialogue, or the last line. */
+function findChunkEnd(document: FountainDocument, firstLine: number): number {
+  for (
+    let number = firstLine + MIN_CHUNK_LINE_COUNT;
+    number < document.lineCount;
+    number++
+  ) {
+    const type = document.getLineType(number);
+    if (
+      (type === 'action' || type === 'sceneHeading') &&
+      document.getLineType(number + 1) === 'blank'
+    ) {
+      return number;
+    }
+  }
+  return document.lineCount;
+}
+
+/**
+ * Breaks a script into pages, in short slices. Resolves to the characters that
+ * no bundled font has.
+ */
+export async function paginate({
+  document,
+  paperSize,
+  fonts,
+  slicer,
+  resumePoint = { sourceOffset: 0, previousSpeaker: null },
+  onPage,
+  shouldStop,
+}: PaginationRequest): Promise<Set<string>> {
+  const builder = new BlockBuilder(fonts, resumePoint.previousSpeaker);
+  const breaker = new PageBreaker(PAPERS[paperSize].bodyHeight, fonts, onPage);
+  const missingCharacters = new Set<string>();
+  let firstLine = document.text.lineAt(resumePoint.sourceOffset).number;
+  while (firstLine <= document.lineCount) {
+    const lastLine = findChunkEnd(document, firstLine);
+    const elements = readPrintedElements(document, firstLine, lastLine);
+    const text = collectNonCourierText(elements);
+    if (text) {
+      for (const character of await fonts.loadFontsForText(text)) {
+        missingCharacters.add(character);
+      }
+    }
+    for (const block of builder.buildBlocks(elements)) {
+      breaker.addBlock(block);
+    }
+    if (shouldStop?.()) {
+      return missingCharacters;
+    }
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop(lastLine / document.lineCount);
+    }
+    firstLine = lastLine + 1;
+  }
+  breaker.finishPage();
+  return missingCharacters;
+}

@@ -1,0 +1,162 @@
+import type { Block, Flow } from './block';
+import type { FontLibrary } from './fonts/FontLibrary';
+import { countFittingRows, type Row, sumRowHeights } from './paragraph';
+import { createContinuedCue, createMoreMark } from './speechMarks';
+import { skipSpaces, wrapParagraph } from './wrapParagraph';
+
+export interface Split<Part> {
+  head: Part;
+  tail: Part;
+}
+
+const MIN_ROWS_PER_SIDE = 2;
+/**
+ * More rows than a page holds. Wrapping only this many again keeps a paragraph
+ * of many pages linear; the next split wraps across the seam.
+ */
+const MAX_REWRAPPED_ROWS = 100;
+const SENTENCE_END = /[.!?…।॥؟۔]["'”’)\]]*(?= |$)|[。！？][」』”）]*/g;
+
+function isSpeechPrefix({ paragraph }: Row): boolean {
+  const { kind } = paragraph.format;
+  return kind === 'character' || kind === 'parenthetical';
+}
+
+/** Returns the last sentence or element end in `rows[index]`, or null. */
+function findSplitOffset(rows: readonly Row[], index: number): number | null {
+  const { paragraph, start, end } = rows[index];
+  if (rows[index + 1].paragraph.format.kind !== paragraph.format.kind) {
+    return end;
+  }
+  const match = Array.from(
+    paragraph.text.slice(start, end).matchAll(SENTENCE_END),
+  ).pop();
+  return match ? start + match.index + match[0].length : null;
+}
+
+function splitRowsAt(
+  rows: readonly Row[],
+  index: number,
+  offset: number,
+  fonts: FontLibrary,
+): Split<Row[]> {
+  const { paragraph, start, end } = rows[index];
+  if (offset === end) {
+    return { head: rows.slice(0, index + 1), tail: rows.slice(index + 1) };
+  }
+  let lastIndex = index;
+  while (
+    rows[lastIndex + 1]?.paragraph === paragraph &&
+    lastIndex < index + MAX_REWRAPPED_ROWS
+  ) {
+    lastIndex += 1;
+  }
+  const tailStart = skipSpaces(paragraph.text, offset);
+  return {
+    head: rows
+      .slice(0, index)
+      .concat(wrapParagraph(paragraph, fonts, start, offset)),
+    tail: wrapParagraph(
+      paragraph,
+      fonts,
+      tailStart,
+      rows[lastIndex].end,
+    ).concat(rows.slice(lastIndex + 1)),
+  };
+}
+
+function splitRowsAtSentence(
+  { rows, cue }: Flow,
+  maxHeight: number,
+  fonts: FontLibrary,
+): Split<Row[]> | null {
+  const firstIndex = rows.findIndex(row => row.paragraph !== cue);
+  const minIndex = Math.max(firstIndex, 0) + MIN_ROWS_PER_SIDE - 1;
+  const maxCount = Math.min(
+    countFittingRows(rows, maxHeight),
+    rows.length - MIN_ROWS_PER_SIDE,
+  );
+  for (let index = maxCount - 1; index >= minIndex; index--) {
+    const offset = isSpeechPrefix(rows[index])
+      ? null
+      : findSplitOffset(rows, index);
+    if (offset !== null) {
+      return splitRowsAt(rows, index, offset, fonts);
+    }
+  }
+  return null;
+}
+
+function splitRowsAtLine({ rows }: Flow, maxHeight: number): Split<Row[]> {
+  const fittingCount = countFittingRows(rows, maxHeight);
+  let count = Math.min(fittingCount, rows.length - MIN_ROWS_PER_SIDE);
+  while (count > 0 && isSpeechPrefix(rows[count - 1])) {
+    count -= 1;
+  }
+  count = count > 0 ? count : Math.max(fittingCount, 1);
+  return { head: rows.slice(0, count), tail: rows.slice(count) };
+}
+
+function addSpeechMarks(
+  flow: Flow,
+  { head, tail }: Split<Row[]>,
+  fonts: FontLibrary,
+): Split<Flow> {
+  const { cue } = flow;
+  if (!cue || tail.length === 0) {
+    return { head: { ...flow, rows: head }, tail: { rows: tail } };
+  }
+  const footer = wrapParagraph(createMoreMark(cue), fonts);
+  // The top margin has room for two lines below the page number.
+  const header = wrapParagraph(createContinuedCue(cue), fonts).slice(0, 2);
+  return {
+    head: { ...flow, rows: head, footer },
+    tail: { cue, rows: tail, header },
+  };
+}
+
+function joinFlows(block: Block, splits: Split<Flow>[]): Split<Block> {
+  return {
+    head: { ...block, flows: splits.map(split => split.head) },
+    tail: {
+      ...block,
+      flows: splits.map(split => split.tail),
+      isRemainder: true,
+    },
+  };
+}
+
+/**
+ * Splits action or a speech at the last sentence end that fits `maxHeight` and
+ * leaves two rows on each side. Returns null when there is none.
+ */
+export function splitBlockAtSentence(
+  block: Block,
+  maxHeight: number,
+  fonts: FontLibrary,
+): Split<Block> | null {
+  const isSplittable = block.kind === 'text' || block.kind === 'speech';
+  if (!isSplittable || block.flows.length > 1) {
+    return null;
+  }
+  const [flow] = block.flows;
+  const split = splitRowsAtSentence(flow, maxHeight, fonts);
+  return split && joinFlows(block, [addSpeechMarks(flow, split, fonts)]);
+}
+
+/** Splits a block that cannot move whole, at a line end if need be. */
+export function forceBlockSplit(
+  block: Block,
+  maxHeight: number,
+  fonts: FontLibrary,
+): Split<Block> {
+  const splits = block.flows.map(flow => {
+    const split =
+      sumRowHeights(flow.rows) <= maxHeight
+        ? { head: [...flow.rows], tail: [] }
+        : (splitRowsAtSentence(flow, maxHeight, fonts) ??
+          splitRowsAtLine(flow, maxHeight));
+    return addSpeechMarks(flow, split, fonts);
+  });
+  return joinFlows(block, splits);
+}
