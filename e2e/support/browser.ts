@@ -1,0 +1,28 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
+  }
+  return executablePath;
+}
+
+export const launchOptions = {
+  executablePath: findChromium(),
+  args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+} satisfies LaunchOptions;
+
+export const phoneOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-GB',
+  serviceWorkers: 'block',
+} satisfies BrowserContextOptions;

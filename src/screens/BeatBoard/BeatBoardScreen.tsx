@@ -1,0 +1,3 @@
+export function BeatBoardScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConflictScreen(): null {
+  return null;
+}

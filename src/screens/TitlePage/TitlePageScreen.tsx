@@ -1,0 +1,3 @@
+export function TitlePageScreen(): null {
+  return null;
+}
