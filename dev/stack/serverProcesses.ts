@@ -28,7 +28,7 @@ export function createServerProcesses({ python, env, bindAddress, apiWorkerCount
 
   const celery = ['celery', '--quiet', '--app=dev.worker'];
   return {
-    api: createProcess('api', ['gunicorn', '--worker-class=gevent', `--workers=${apiWorkerCount}`, `--bind=${bindAddress}`, '--graceful-timeout=1', 'dev.wsgi:app']),
+    api: createProcess('api', ['gunicorn', '--worker-class=gevent', `--workers=${apiWorkerCount}`, `--bind=${bindAddress}`, '--graceful-timeout=1', '--no-control-socket', 'dev.wsgi:app']),
     worker: createProcess('worker', [...celery, 'worker', '--concurrency=2', '--without-mingle']),
     scheduler: createProcess('scheduler', [...celery, 'beat', `--schedule=${path.join(dataDirectory, 'schedule')}`]),
     smtp: createProcess('smtp', ['dev', 'smtp']),
