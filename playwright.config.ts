@@ -11,5 +11,10 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...phoneOptions, launchOptions, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...phoneOptions,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

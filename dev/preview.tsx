@@ -4,8 +4,15 @@ import { name as appName } from '../app.json';
 import { registerApp } from '../src/registerApp';
 import { browserPicker, createBrowserShare } from './standIns/browserDocuments';
 import { createBrowserRecorder } from './standIns/browserRecorder';
-import { browserAppState, browserLinks, browserNetwork } from './standIns/browserSignals';
-import { createBrowserFiles, createBrowserKeyValueStore } from './standIns/browserStorage';
+import {
+  browserAppState,
+  browserLinks,
+  browserNetwork,
+} from './standIns/browserSignals';
+import {
+  createBrowserFiles,
+  createBrowserKeyValueStore,
+} from './standIns/browserStorage';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { IframeWebView } from './standIns/IframeWebView';
 import { createStoreKeychain } from './standIns/storeKeychain';
@@ -31,4 +38,6 @@ registerApp({
   billing: createFakeBilling(createBrowserKeyValueStore('billing')),
 });
 
-AppRegistry.runApplication(appName, { rootTag: document.getElementById('root') });
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+});

@@ -1,7 +1,11 @@
 /** `npm run dev`: starts the server, Metro and the preview, and stops them on Ctrl-C. */
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL, loadEnvironmentFile } from './stack/environment';
+import {
+  DEFAULT_DATABASE_URL,
+  DEFAULT_REDIS_URL,
+  loadEnvironmentFile,
+} from './stack/environment';
 import { ManagedProcess } from './stack/ManagedProcess';
 import { buildDirectory, projectDirectory } from './stack/paths';
 import { isPortOpen, waitForApi } from './stack/ports';
@@ -12,7 +16,9 @@ import { createServerProcesses } from './stack/serverProcesses';
 const PORTS = { api: 8000, metro: 8081, preview: 8082, smtp: 8025 };
 
 function printOutput(processName: string, text: string): void {
-  for (const line of text.split('\n').filter(candidate => candidate.trim() !== '')) {
+  for (const line of text
+    .split('\n')
+    .filter(candidate => candidate.trim() !== '')) {
     console.log(`[${processName}] ${line}`);
   }
 }
@@ -20,7 +26,9 @@ function printOutput(processName: string, text: string): void {
 async function assertPortsAreFree(): Promise<void> {
   for (const [name, port] of Object.entries(PORTS)) {
     if (await isPortOpen(port)) {
-      throw new Error(`Port ${port} (${name}) is in use. Stop the program that holds it.`);
+      throw new Error(
+        `Port ${port} (${name}) is in use. Stop the program that holds it.`,
+      );
     }
   }
 }
@@ -48,17 +56,34 @@ async function startDevelopment(): Promise<void> {
 
   const processes = [
     ...Object.values(
-      createServerProcesses({ python, env, bindAddress: `${host}:${PORTS.api}`, apiWorkerCount: 1, dataDirectory, onOutput: printOutput }),
+      createServerProcesses({
+        python,
+        env,
+        bindAddress: `${host}:${PORTS.api}`,
+        apiWorkerCount: 1,
+        dataDirectory,
+        onOutput: printOutput,
+      }),
     ),
     new ManagedProcess({
       command: 'react-native',
-      args: ['start', `--host=${host}`, `--port=${PORTS.metro}`, '--no-interactive'],
+      args: [
+        'start',
+        `--host=${host}`,
+        `--port=${PORTS.metro}`,
+        '--no-interactive',
+      ],
       cwd: projectDirectory,
       onOutput: text => printOutput('metro', text),
     }),
     new ManagedProcess({
       command: 'tsx',
-      args: ['watch', '--clear-screen=false', '--include=src/{editor/webview,fountain,text}/**', 'scripts/buildEditorPage.ts'],
+      args: [
+        'watch',
+        '--clear-screen=false',
+        '--include=src/{editor/webview,fountain,text}/**',
+        'scripts/buildEditorPage.ts',
+      ],
       cwd: projectDirectory,
       onOutput: text => printOutput('editor', text),
     }),
@@ -71,7 +96,12 @@ async function startDevelopment(): Promise<void> {
   }
   processes.forEach(child => child.start());
 
-  await startPreviewServer({ apiUrl, port: PORTS.preview, outputDirectory: path.join(dataDirectory, 'preview'), mode: 'development' });
+  await startPreviewServer({
+    apiUrl,
+    port: PORTS.preview,
+    outputDirectory: path.join(dataDirectory, 'preview'),
+    mode: 'development',
+  });
   await waitForApi(apiUrl);
 
   console.log(`

@@ -6,14 +6,39 @@
     <title>Sceneway</title>
     <link rel="icon" href="data:," />
     <style>
-      @font-face { font-family: CourierPrime-Regular; src: url(/assets/fonts/CourierPrime-Regular.ttf); }
-      @font-face { font-family: CourierPrime-Bold; src: url(/assets/fonts/CourierPrime-Bold.ttf); }
-      @font-face { font-family: CourierPrime-Italic; src: url(/assets/fonts/CourierPrime-Italic.ttf); }
-      @font-face { font-family: CourierPrime-BoldItalic; src: url(/assets/fonts/CourierPrime-BoldItalic.ttf); }
-      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-      #root { display: flex; }
+      @font-face {
+        font-family: CourierPrime-Regular;
+        src: url(/assets/fonts/CourierPrime-Regular.ttf);
+      }
+      @font-face {
+        font-family: CourierPrime-Bold;
+        src: url(/assets/fonts/CourierPrime-Bold.ttf);
+      }
+      @font-face {
+        font-family: CourierPrime-Italic;
+        src: url(/assets/fonts/CourierPrime-Italic.ttf);
+      }
+      @font-face {
+        font-family: CourierPrime-BoldItalic;
+        src: url(/assets/fonts/CourierPrime-BoldItalic.ttf);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
       /* A phone draws no focus ring around a text input or a modal. */
-      input, textarea, [aria-modal], [tabindex='-1'] { outline: none; }
+      input,
+      textarea,
+      [aria-modal],
+      [tabindex='-1'] {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -20,7 +20,9 @@ async function fetchWithCacheFallback(request) {
   }
 }
 
-self.addEventListener('install', event => event.waitUntil(cacheInstalledFiles()));
+self.addEventListener('install', event =>
+  event.waitUntil(cacheInstalledFiles()),
+);
 self.addEventListener('activate', event => event.waitUntil(clients.claim()));
 self.addEventListener('fetch', event => {
   if (new URL(event.request.url).origin === self.location.origin) {

@@ -25,7 +25,12 @@ export class ManagedProcess {
 
   start(): void {
     const { command, args, cwd, env, onOutput } = this.options;
-    const child = spawn(command, args, { cwd, env, detached: true, stdio: ['ignore', 'pipe', 'pipe'] });
+    const child = spawn(command, args, {
+      cwd,
+      env,
+      detached: true,
+      stdio: ['ignore', 'pipe', 'pipe'],
+    });
     child.stdout.setEncoding('utf8').on('data', onOutput);
     child.stderr.setEncoding('utf8').on('data', onOutput);
     child.on('error', error => onOutput(`${error.message}\n`));

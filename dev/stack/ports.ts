@@ -23,11 +23,16 @@ export function isPortOpen(port: number): Promise<boolean> {
     .finally(() => socket.destroy());
 }
 
-export async function waitUntil(description: string, isDone: () => Promise<boolean>): Promise<void> {
+export async function waitUntil(
+  description: string,
+  isDone: () => Promise<boolean>,
+): Promise<void> {
   const deadline = Date.now() + START_TIMEOUT_MS;
   while (!(await isDone())) {
     if (Date.now() > deadline) {
-      throw new Error(`Timed out after ${START_TIMEOUT_MS} ms waiting for ${description}.`);
+      throw new Error(
+        `Timed out after ${START_TIMEOUT_MS} ms waiting for ${description}.`,
+      );
     }
     await sleep(POLL_INTERVAL_MS);
   }

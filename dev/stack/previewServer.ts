@@ -12,7 +12,8 @@ interface PreviewOptions {
   mode: 'development' | 'production';
 }
 
-const ANIMATION_IMPORT = /from 'react-native-(reanimated|gesture-handler)'|'worklet'/;
+const ANIMATION_IMPORT =
+  /from 'react-native-(reanimated|gesture-handler)'|'worklet'/;
 
 /** Applies the Babel plugin that the phone's bundle also uses for animation code. */
 const workletsPlugin: Plugin = {
@@ -27,14 +28,21 @@ const workletsPlugin: Plugin = {
       const result = await transformAsync(source, {
         filename,
         configFile: false,
-        plugins: [['@babel/plugin-syntax-typescript', { isTSX }], 'react-native-worklets/plugin'],
+        plugins: [
+          ['@babel/plugin-syntax-typescript', { isTSX }],
+          'react-native-worklets/plugin',
+        ],
       });
       return { contents: result?.code ?? source, loader: isTSX ? 'tsx' : 'ts' };
     });
   },
 };
 
-function getBuildOptions({ apiUrl, outputDirectory, mode }: PreviewOptions): BuildOptions {
+function getBuildOptions({
+  apiUrl,
+  outputDirectory,
+  mode,
+}: PreviewOptions): BuildOptions {
   return {
     absWorkingDir: projectDirectory,
     entryPoints: ['dev/preview.tsx'],
@@ -60,17 +68,26 @@ function getBuildOptions({ apiUrl, outputDirectory, mode }: PreviewOptions): Bui
 
 async function copyStaticFiles(outputDirectory: string): Promise<void> {
   const assetDirectory = path.join(projectDirectory, 'assets');
-  await cp(path.join(projectDirectory, 'dev/preview'), outputDirectory, { recursive: true });
-  await cp(assetDirectory, path.join(outputDirectory, 'assets'), { recursive: true });
+  await cp(path.join(projectDirectory, 'dev/preview'), outputDirectory, {
+    recursive: true,
+  });
+  await cp(assetDirectory, path.join(outputDirectory, 'assets'), {
+    recursive: true,
+  });
 
   const assetUrls = (await readdir(assetDirectory, { recursive: true }))
     .filter(name => path.extname(name) !== '')
     .map(name => `/assets/${name}`);
-  await writeFile(path.join(outputDirectory, 'assets.json'), JSON.stringify(assetUrls));
+  await writeFile(
+    path.join(outputDirectory, 'assets.json'),
+    JSON.stringify(assetUrls),
+  );
 }
 
 /** Serves the preview on loopback. Returns the function that stops it. */
-export async function startPreviewServer(options: PreviewOptions): Promise<() => Promise<void>> {
+export async function startPreviewServer(
+  options: PreviewOptions,
+): Promise<() => Promise<void>> {
   await copyStaticFiles(options.outputDirectory);
   let server = await context(getBuildOptions(options));
   await server.rebuild();
@@ -79,6 +96,10 @@ export async function startPreviewServer(options: PreviewOptions): Promise<() =>
     await server.dispose();
     server = await context({ logLevel: 'error' });
   }
-  await server.serve({ host: '127.0.0.1', port: options.port, servedir: options.outputDirectory });
+  await server.serve({
+    host: '127.0.0.1',
+    port: options.port,
+    servedir: options.outputDirectory,
+  });
   return () => server.dispose();
 }

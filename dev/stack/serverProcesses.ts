@@ -12,10 +12,20 @@ interface ServerOptions {
   onOutput(processName: string, text: string): void;
 }
 
-export type ServerProcesses = Record<'api' | 'worker' | 'scheduler' | 'smtp', ManagedProcess>;
+export type ServerProcesses = Record<
+  'api' | 'worker' | 'scheduler' | 'smtp',
+  ManagedProcess
+>;
 
 /** Returns the processes of the server's dev entry point, not yet started. */
-export function createServerProcesses({ python, env, bindAddress, apiWorkerCount, dataDirectory, onOutput }: ServerOptions): ServerProcesses {
+export function createServerProcesses({
+  python,
+  env,
+  bindAddress,
+  apiWorkerCount,
+  dataDirectory,
+  onOutput,
+}: ServerOptions): ServerProcesses {
   function createProcess(name: string, args: string[]): ManagedProcess {
     return new ManagedProcess({
       command: python,
@@ -28,9 +38,26 @@ export function createServerProcesses({ python, env, bindAddress, apiWorkerCount
 
   const celery = ['celery', '--quiet', '--app=dev.worker'];
   return {
-    api: createProcess('api', ['gunicorn', '--worker-class=gevent', `--workers=${apiWorkerCount}`, `--bind=${bindAddress}`, '--graceful-timeout=1', '--no-control-socket', 'dev.wsgi:app']),
-    worker: createProcess('worker', [...celery, 'worker', '--concurrency=2', '--without-mingle']),
-    scheduler: createProcess('scheduler', [...celery, 'beat', `--schedule=${path.join(dataDirectory, 'schedule')}`]),
+    api: createProcess('api', [
+      'gunicorn',
+      '--worker-class=gevent',
+      `--workers=${apiWorkerCount}`,
+      `--bind=${bindAddress}`,
+      '--graceful-timeout=1',
+      '--no-control-socket',
+      'dev.wsgi:app',
+    ]),
+    worker: createProcess('worker', [
+      ...celery,
+      'worker',
+      '--concurrency=2',
+      '--without-mingle',
+    ]),
+    scheduler: createProcess('scheduler', [
+      ...celery,
+      'beat',
+      `--schedule=${path.join(dataDirectory, 'schedule')}`,
+    ]),
     smtp: createProcess('smtp', ['dev', 'smtp']),
   };
 }

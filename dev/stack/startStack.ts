@@ -29,19 +29,29 @@ export interface Stack {
 }
 
 function appendToLog(processName: string, text: string): void {
-  appendFileSync(path.join(buildDirectory, 'stack.log'), `[${processName}] ${text}`);
+  appendFileSync(
+    path.join(buildDirectory, 'stack.log'),
+    `[${processName}] ${text}`,
+  );
 }
 
 /**
  * Starts the real server for a test or a benchmark, on free ports, with its own
  * database and its own Redis. Server output goes to build/stack.log.
  */
-export async function startStack({ hasPreview = false, hasWorker = false, apiWorkerCount = 1, env: extraEnv }: StackOptions = {}): Promise<Stack> {
+export async function startStack({
+  hasPreview = false,
+  hasWorker = false,
+  apiWorkerCount = 1,
+  env: extraEnv,
+}: StackOptions = {}): Promise<Stack> {
   loadEnvironmentFile();
   mkdirSync(buildDirectory, { recursive: true });
   const python = findPython();
   const dataDirectory = mkdtempSync(path.join(tmpdir(), 'sceneway-'));
-  const [apiPort, previewPort, redisPort, smtpPort] = await Promise.all(Array.from({ length: 4 }, findFreePort));
+  const [apiPort, previewPort, redisPort, smtpPort] = await Promise.all(
+    Array.from({ length: 4 }, findFreePort),
+  );
   const apiUrl = `http://127.0.0.1:${apiPort}`;
   const previewUrl = `http://127.0.0.1:${previewPort}`;
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
@@ -58,7 +68,14 @@ export async function startStack({ hasPreview = false, hasWorker = false, apiWor
     ...extraEnv,
   };
   const processes = {
-    ...createServerProcesses({ python, env, bindAddress: `127.0.0.1:${apiPort}`, apiWorkerCount, dataDirectory, onOutput: appendToLog }),
+    ...createServerProcesses({
+      python,
+      env,
+      bindAddress: `127.0.0.1:${apiPort}`,
+      apiWorkerCount,
+      dataDirectory,
+      onOutput: appendToLog,
+    }),
     redis: new ManagedProcess({
       command: 'redis-server',
       args: ['--bind', '127.0.0.1', '--port', String(redisPort), '--save', ''],
@@ -76,13 +93,23 @@ export async function startStack({ hasPreview = false, hasWorker = false, apiWor
     processes.smtp.start();
   }
   const stopPreview = hasPreview
-    ? await startPreviewServer({ apiUrl, port: previewPort, outputDirectory: path.join(dataDirectory, 'preview'), mode: 'production' })
+    ? await startPreviewServer({
+        apiUrl,
+        port: previewPort,
+        outputDirectory: path.join(dataDirectory, 'preview'),
+        mode: 'production',
+      })
     : undefined;
   await waitForApi(apiUrl);
 
   async function stop(): Promise<void> {
-    await Promise.all([stopPreview?.(), ...Object.values(processes).map(child => child.stop('SIGKILL'))]);
+    const { redis, ...serverProcesses } = processes;
+    await Promise.all([
+      stopPreview?.(),
+      ...Object.values(serverProcesses).map(child => child.stop('SIGKILL')),
+    ]);
     runPythonModule(python, ['dev', 'drop'], env);
+    await redis.stop();
     rmSync(dataDirectory, { recursive: true });
   }
 

@@ -23,16 +23,28 @@ async function postProfile(body: object, apiUrl: string): Promise<void> {
     body: JSON.stringify(body),
   });
   if (!response.ok) {
-    throw new Error(`POST /dev/profiles returned ${response.status}: ${await response.text()}`);
+    throw new Error(
+      `POST /dev/profiles returned ${response.status}: ${await response.text()}`,
+    );
   }
 }
 
-export async function createAccount(fields: ProfileFields = {}, apiUrl = getApiUrl()): Promise<Account> {
-  const account = { email: `writer-${randomUUID().slice(0, 8)}@example.com`, password: 'end-to-end-password' };
+export async function createAccount(
+  fields: ProfileFields = {},
+  apiUrl = getApiUrl(),
+): Promise<Account> {
+  const account = {
+    email: `writer-${randomUUID().slice(0, 8)}@example.com`,
+    password: 'end-to-end-password',
+  };
   await postProfile({ ...account, ...fields }, apiUrl);
   return account;
 }
 
-export function updateProfile({ email }: Account, fields: ProfileFields, apiUrl = getApiUrl()): Promise<void> {
+export function updateProfile(
+  { email }: Account,
+  fields: ProfileFields,
+  apiUrl = getApiUrl(),
+): Promise<void> {
   return postProfile({ email, ...fields }, apiUrl);
 }

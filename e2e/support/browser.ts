@@ -7,8 +7,11 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+    .flatMap(directory =>
+      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
   }
@@ -17,7 +20,11 @@ function findChromium(): string {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--use-fake-device-for-media-stream',
+  ],
 } satisfies LaunchOptions;
 
 export const phoneOptions = {

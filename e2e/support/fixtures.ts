@@ -2,7 +2,12 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { phoneOptions } from './browser';
 import { Device } from './Device';
 
-export { createAccount, getApiUrl, updateProfile, type Account } from './accounts';
+export {
+  createAccount,
+  getApiUrl,
+  updateProfile,
+  type Account,
+} from './accounts';
 export { Device, expect };
 
 interface Fixtures {

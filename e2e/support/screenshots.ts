@@ -21,7 +21,9 @@ function storeTheme(theme: string): void {
   }
   const request = indexedDB.open('storage');
   request.onupgradeneeded = () =>
-    request.result.createObjectStore('entries').put(JSON.stringify({ theme }), 'v1/settings');
+    request.result
+      .createObjectStore('entries')
+      .put(JSON.stringify({ theme }), 'v1/settings');
 }
 
 export const test = base.extend<Fixtures>({
@@ -33,6 +35,13 @@ export const test = base.extend<Fixtures>({
   capture: ({ page: defaultPage }, provide, testInfo) =>
     provide(async (name, page = defaultPage) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: path.join(buildDirectory, 'screenshots', testInfo.project.name, `${name}.png`) });
+      await page.screenshot({
+        path: path.join(
+          buildDirectory,
+          'screenshots',
+          testInfo.project.name,
+          `${name}.png`,
+        ),
+      });
     }),
 });

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useSession } from '../account/AccountProvider';
+import { useSession } from '../account/hooks';
 import { BeatsProvider } from '../beats/BeatsProvider';
 import { BillingProvider } from '../billing/BillingProvider';
 import { CrashMessage } from '../components/CrashMessage';
@@ -32,10 +32,13 @@ function Navigation({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function RootNavigator(): ReactElement {
-  const { profile } = useSession();
+export function RootNavigator(): ReactElement | null {
+  const session = useSession();
 
-  if (!profile) {
+  if (session.status === 'restoring') {
+    return null;
+  }
+  if (session.status !== 'signedIn') {
     return (
       <Navigation>
         <SignedOutStack />
@@ -44,7 +47,7 @@ export function RootNavigator(): ReactElement {
   }
   // The key discards every service and screen when another profile signs in.
   return (
-    <StorageProvider key={profile.id} profileId={profile.id}>
+    <StorageProvider key={session.profile.id} profileId={session.profile.id}>
       <BillingProvider>
         <SyncProvider>
           <PagesProvider>

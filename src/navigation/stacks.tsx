@@ -35,18 +35,24 @@ export function SignedOutStack(): ReactElement {
 export function SignedInStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-<Stack.Screen name="Library" component={LibraryScreen}  />
-<Stack.Screen name="Editor" component={EditorScreen}  />
-<Stack.Screen name="TitlePage" component={TitlePageScreen}  />
-<Stack.Screen name="Statistics" component={StatisticsScreen}  />
-<Stack.Screen name="History" component={HistoryScreen}  />
-<Stack.Screen name="BeatBoard" component={BeatBoardScreen} options={boardOptions} />
-<Stack.Screen name="Export" component={ExportScreen}  />
-<Stack.Screen name="Conflict" component={ConflictScreen}  />
-<Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen}  />
-<Stack.Screen name="Account" component={AccountScreen}  />
-<Stack.Screen name="Upgrade" component={UpgradeScreen}  />
-<Stack.Screen name="Appearance" component={AppearanceScreen}  />
-<Stack.Screen name="Languages" component={LanguagesScreen}  />
-<Stack.Screen name="Licences" component={LicencesScreen}  />
-</Stack.Navigator>); }
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen name="TitlePage" component={TitlePageScreen} />
+      <Stack.Screen name="Statistics" component={StatisticsScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen
+        name="BeatBoard"
+        component={BeatBoardScreen}
+        options={boardOptions}
+      />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="Conflict" component={ConflictScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Upgrade" component={UpgradeScreen} />
+      <Stack.Screen name="Appearance" component={AppearanceScreen} />
+      <Stack.Screen name="Languages" component={LanguagesScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+    </Stack.Navigator>
+  );
+}

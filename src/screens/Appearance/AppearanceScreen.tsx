@@ -4,7 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconButton, RowGroup, Screen, Text } from '../../components/ui';
-import { MAX_SCRIPT_FONT_SIZE, MIN_SCRIPT_FONT_SIZE, useSetting } from '../../settings';
+import {
+  MAX_SCRIPT_FONT_SIZE,
+  MIN_SCRIPT_FONT_SIZE,
+  useSetting,
+} from '../../settings';
 import { space } from '../../theme';
 import { ScriptSample } from './ScriptSample';
 import { ThemeOption } from './ThemeOption';
@@ -19,19 +23,43 @@ export function AppearanceScreen(): ReactElement {
   return (
     <Screen title={t('appearance.title')}>
       <RowGroup title={t('appearance.theme')}>
-        <Card role="radiogroup" aria-label={t('appearance.theme')} style={styles.themes}>
+        <Card
+          role="radiogroup"
+          aria-label={t('appearance.theme')}
+          style={styles.themes}
+        >
           {THEME_PREFERENCES.map(preference => (
-            <ThemeOption key={preference} preference={preference} isSelected={preference === theme} onPress={() => setTheme(preference)} />
+            <ThemeOption
+              key={preference}
+              preference={preference}
+              isSelected={preference === theme}
+              onPress={() => setTheme(preference)}
+            />
           ))}
         </Card>
       </RowGroup>
-      <RowGroup title={t('appearance.textSize')} footer={t('appearance.textSizeNote')}>
+      <RowGroup
+        title={t('appearance.textSize')}
+        footer={t('appearance.textSizeNote')}
+      >
         <View style={styles.stepper}>
-          <IconButton icon={Minus} color="accent" label={t('appearance.smaller')} isDisabled={fontSize <= MIN_SCRIPT_FONT_SIZE} onPress={() => setFontSize(fontSize - 1)} />
+          <IconButton
+            icon={Minus}
+            color="accent"
+            label={t('appearance.smaller')}
+            isDisabled={fontSize <= MIN_SCRIPT_FONT_SIZE}
+            onPress={() => setFontSize(fontSize - 1)}
+          />
           <Text aria-live="polite" variant="headline">
             {t('appearance.points', { size: fontSize })}
           </Text>
-          <IconButton icon={Plus} color="accent" label={t('appearance.larger')} isDisabled={fontSize >= MAX_SCRIPT_FONT_SIZE} onPress={() => setFontSize(fontSize + 1)} />
+          <IconButton
+            icon={Plus}
+            color="accent"
+            label={t('appearance.larger')}
+            isDisabled={fontSize >= MAX_SCRIPT_FONT_SIZE}
+            onPress={() => setFontSize(fontSize + 1)}
+          />
         </View>
         <ScriptSample fontSize={fontSize} />
       </RowGroup>
@@ -41,5 +69,10 @@ export function AppearanceScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   themes: { flexDirection: 'row', gap: space.sm },
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.sm },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.sm,
+  },
 });

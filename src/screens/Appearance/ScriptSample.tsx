@@ -13,15 +13,25 @@ interface Props {
 export function ScriptSample({ fontSize }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const font = { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO, fontFamily: scriptFonts.regular };
+  const font = {
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT_RATIO,
+    fontFamily: scriptFonts.regular,
+  };
 
   return (
     <View style={[styles.page, { backgroundColor: colors.page }]}>
-      <Text style={[font, styles.heading]}>{t('appearance.sample.heading')}</Text>
+      <Text style={[font, styles.heading]}>
+        {t('appearance.sample.heading')}
+      </Text>
       <Text style={font}>{t('appearance.sample.action')}</Text>
       <View>
-        <Text align="center" style={font}>{t('appearance.sample.character')}</Text>
-        <Text style={[font, styles.dialogue]}>{t('appearance.sample.dialogue')}</Text>
+        <Text align="center" style={font}>
+          {t('appearance.sample.character')}
+        </Text>
+        <Text style={[font, styles.dialogue]}>
+          {t('appearance.sample.dialogue')}
+        </Text>
       </View>
     </View>
   );
