@@ -1,0 +1,93 @@
+import type { RuleTable } from './types';
+
+/** Consonants of Hindi, Telugu, Kannada and Malayalam. */
+export const CONSONANTS: RuleTable = {
+  k: 'क ख:3.5 क्क:3.5',
+  kh: 'ख क:4 घ:5',
+  g: 'ग घ:3.5 ज:4 ग्ग:4',
+  gh: 'घ ग:3',
+  c: 'क:0.7 स:4 च:2.5',
+  ce: 'से:1.5 स:1.5 सअ:2',
+  ci: 'सि:1 सी:1.5',
+  cy: 'सि:1.5 सी:1.5 सै:2',
+  ck: 'क:1 क्क:1.5',
+  ch: 'च छ:2 च्च:2.5 च्छ:3 क:4.5 ष:5.5',
+  sth: 'स्थ',
+  chh: 'छ च्छ:1 च:2.5 च्च:2',
+  cch: 'च्च च्छ:0.7',
+  j: 'ज झ:4 ज्ज:4',
+  jh: 'झ ज:3',
+  z: 'ज:1 स:3 झ:3.5',
+  t: 'ट:0.3 त:0.5 थ:4 ठ:4 ट्ट:3.5 त्त:4',
+  th: 'त:0.5 थ:0.3 ठ:1.2 ट:4 त्त:3.5 ध:5',
+  tt: 'ट:4',
+  d: 'द:0.3 ड:0.3 ध:3 ढ:4 द्द:4 ड्ड:4',
+  dh: 'ध द:1.3 ढ:1.2 ड:4 द्ध:2.5 थ:4.5',
+  n: 'न ण:0.7 ं:0.3 न्न:3.5 ञ:2.5 ङ:3',
+  p: 'प फ:4.5 प्प:3.5',
+  ph: 'फ प:4.5',
+  f: 'फ',
+  b: 'ब भ:3.5 ब्ब:4',
+  bh: 'भ ब:3.5',
+  m: 'म ं:0.5 म्म:3.5',
+  y: 'य य्य:3.5',
+  r: 'र ऋ:3.5',
+  ri: 'ऋ:0.7',
+  ru: 'ऋ:0.7',
+  l: 'ल ल्ल:3.5',
+  v: 'व व्व:4',
+  w: 'व:0.5',
+  s: 'स श:2 ष:3 स्स:3.5 ज:4.5',
+  sh: 'श ष:0.2 स:4.5',
+  h: 'ह ः:3 -:5',
+  q: 'क:0.5 ख:3',
+  qu: 'क्व:1',
+  x: 'क्स:0.5 क्ष:1.5 ज:4',
+  gn: 'ज्ञ:1',
+  jn: 'ज्ञ:0.5',
+  gy: 'ज्ञ:1',
+  gny: 'ज्ञ:1',
+  tion: 'शन:1.5 षन:1.5',
+  sion: 'शन:2 षन:2 जन:3',
+  ture: 'चर:2',
+  igh: 'ऐ:2 आइ:2',
+  ...createDoubledRules({
+    k: 'क',
+    c: 'क',
+    g: 'ग',
+    d: 'ड',
+    n: 'न',
+    p: 'प',
+    f: 'फ',
+    b: 'ब',
+    m: 'म',
+    y: 'य',
+    r: 'र',
+    l: 'ल',
+    s: 'स',
+    z: 'ज',
+  }),
+};
+
+/** English doubles letters that stand for one sound, as in "miller". */
+function createDoubledRules(readings: RuleTable): RuleTable {
+  return Object.fromEntries(
+    Object.entries(readings).map(([letter, reading]) => [
+      letter + letter,
+      `${reading}:3`,
+    ]),
+  );
+}
+
+/** Additions for Telugu, Kannada and Malayalam, which have a retroflex l. */
+export const DRAVIDIAN_CONSONANTS: RuleTable = {
+  l: 'ळ:0.4 ळ्ळ:4',
+  ll: 'ळ:3',
+  lh: 'ळ:2',
+  nn: 'ण:3',
+  nh: 'ण:3',
+  th: 'त:0.1',
+  t: 'त:0.7',
+  tt: 'त्त:1',
+  dh: 'द:0.8',
+};
