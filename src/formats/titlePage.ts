@@ -75,18 +75,17 @@ export function layOutTitleRows(
 
 function groupRows(rows: readonly TitlePageRow[]): TitlePageBlock[] {
   const blocks: TitlePageBlock[] = [];
-  let block: TitlePageBlock | null = null;
-  for (const { alignment, runs } of rows) {
+  rows.forEach(({ alignment, runs }, index) => {
     if (!hasText(runs)) {
-      block = null;
-      continue;
+      return;
     }
-    if (block?.alignment !== alignment) {
-      block = { alignment, lines: [] };
-      blocks.push(block);
+    const previous: TitlePageRow | undefined = rows[index - 1];
+    if (previous?.alignment === alignment && hasText(previous.runs)) {
+      blocks[blocks.length - 1].lines.push(runs);
+    } else {
+      blocks.push({ alignment, lines: [runs] });
     }
-    block.lines.push(runs);
-  }
+  });
   return blocks;
 }
 

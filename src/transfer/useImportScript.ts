@@ -24,11 +24,11 @@ export function useImportScript(): ScriptImport {
   const showToast = useShowToast();
   const { isRunning, runTask } = useExclusiveTask();
 
-  function describeError(error: unknown, name: string | undefined): string {
+  function describeError(error: unknown, name: string): string {
     if (error instanceof ImportError) {
       return t(`importErrors.${error.code}`, {
         name,
-        lineNumber: error.lineNumber,
+        lineNumber: error.lineNumber ?? 1,
         maxMegabytes: MAX_IMPORT_MEGABYTES,
       });
     }
@@ -40,7 +40,7 @@ export function useImportScript(): ScriptImport {
   }
 
   async function importPickedFile(): Promise<string | null> {
-    let fileName: string | undefined;
+    let fileName = '';
     try {
       const file = await picker.pickFile();
       if (!file) {
