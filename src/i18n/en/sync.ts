@@ -20,6 +20,10 @@ export const sync = {
     conflict: 'A script has a conflict to resolve',
     synced: 'Everything is up to date',
   },
+  notice: {
+    message: 'Another device changed the same lines.',
+    resolve: 'Resolve',
+  },
   toast: {
     failed:
       'Couldn’t sync. Your changes are safe on this phone, and Sceneway will keep trying.',
