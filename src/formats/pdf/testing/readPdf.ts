@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+
+import { layOut, testFonts } from '../../../pagination/testing/layOut';
+import type { LayoutOptions } from '../../../pagination/types';
+import { writePdf } from '../writePdf';
+
+export interface PdfWord {
+  text: string;
+  left: number;
+  top: number;
+  right: number;
+}
+
+const WORD_ELEMENT =
+  /<word xMin="(.*?)" yMin="(.*?)" xMax="(.*?)" yMax=".*?">(.*?)<\/word>/g;
+const DIRECTION_MARKS = /[\u202a-\u202e]/g;
+
+export async function createPdf(
+  source: string,
+  options?: Partial<LayoutOptions>,
+): Promise<Uint8Array> {
+  return writePdf(await layOut(source, options), testFonts);
+}
+
+/** Runs a Poppler tool, an independent reader, with `pdf` on its standard input. */
+export function runPoppler(
+  tool: string,
+  pdf: Uint8Array,
+  args: readonly string[],
+): string {
+  return execFileSync(tool, args, {
+    input: pdf,
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+}
+
+export function extractText(pdf: Uint8Array, ...flags: string[]): string {
+  return runPoppler('pdftotext', pdf, [...flags, '-', '-'])
+    .replace(DIRECTION_MARKS, '')
+    .normalize('NFC');
+}
+
+/** Right-to-left words are in visual order. */
+export function extractWords(pdf: Uint8Array): PdfWord[] {
+  return Array.from(
+    extractText(pdf, '-bbox').matchAll(WORD_ELEMENT),
+    ([, left, top, right, text]) => ({
+      text,
+      left: Number(left),
+      top: Number(top),
+      right: Number(right),
+    }),
+  );
+}
