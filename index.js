@@ -1,9 +1,5 @@
-/**
- * @format
- */
+import './src/polyfills';
+import { createNativePlatform } from './src/platform/native';
+import { registerApp } from './src/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativePlatform);

@@ -22,22 +22,23 @@ declare const PREVIEW_API_URL: string;
 
 const files = createBrowserFiles();
 
-registerApp({
-  apiUrl: PREVIEW_API_URL,
+registerApp(apiUrl => ({
+  apiUrl,
   keyValueStore: createBrowserKeyValueStore('storage'),
   keychain: createStoreKeychain(createBrowserKeyValueStore('keychain')),
   files,
   share: createBrowserShare(files),
   picker: browserPicker,
-  clipboard: { copyText: text => void navigator.clipboard.writeText(text) },
+  clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   network: browserNetwork,
   appState: browserAppState,
   links: browserLinks,
   WebView: IframeWebView,
   recorder: createBrowserRecorder(files),
   billing: createFakeBilling(createBrowserKeyValueStore('billing')),
-});
+}));
 
 AppRegistry.runApplication(appName, {
+  initialProps: { apiUrl: PREVIEW_API_URL },
   rootTag: document.getElementById('root'),
 });

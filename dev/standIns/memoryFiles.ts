@@ -12,8 +12,12 @@ export function createMemoryFiles(
   return createBlobFiles(
     {
       getBlob: async filePath => blobs.get(filePath),
-      setBlob: async (filePath, bytes) => void blobs.set(filePath, bytes),
-      deleteBlob: async filePath => void blobs.delete(filePath),
+      setBlob: async (filePath, bytes) => {
+        blobs.set(filePath, bytes);
+      },
+      deleteBlob: async filePath => {
+        blobs.delete(filePath);
+      },
       getPaths: async () => [...blobs.keys()],
     },
     async relativePath =>

@@ -47,7 +47,7 @@ export function RootNavigator(): ReactElement | null {
   }
   // The key discards every service and screen when another profile signs in.
   return (
-    <StorageProvider key={session.profile.id} profileId={session.profile.id}>
+    <StorageProvider key={session.profile.id} profileId={session.storageId}>
       <BillingProvider>
         <SyncProvider>
           <PagesProvider>

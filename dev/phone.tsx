@@ -1,0 +1,10 @@
+/** Entry point of debug builds: the native adapters, with a fake store. */
+import '../src/polyfills';
+import { createNativePlatform } from '../src/platform/native';
+import { registerApp } from '../src/registerApp';
+import { createFakeBilling } from './standIns/fakeBilling';
+
+registerApp(apiUrl => {
+  const platform = createNativePlatform(apiUrl);
+  return { ...platform, billing: createFakeBilling(platform.keyValueStore) };
+});
