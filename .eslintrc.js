@@ -15,6 +15,7 @@ const deviceLibraries = {
     'react-native-permissions',
     'react-native-share',
     'react-native-webview',
+    'store-billing',
   ],
   message: 'Use an adapter from src/platform/.',
 };
