@@ -30,7 +30,7 @@ export type EditorCommand =
   | { name: 'setElement'; element: SwitchableElement }
   | { name: 'toggleMarkup'; markup: InlineMarkup }
   | { name: 'toggleDualDialogue' }
-  | { name: 'insertSceneNumber' }
+  | { name: 'toggleSceneNumber' }
   | { name: 'insertPageBreak' }
   | { name: 'insertLineBreak' }
   | { name: 'acceptSuggestion'; label: string }
@@ -56,6 +56,7 @@ export interface EditorStatus {
   selection: TextSelection;
   /** The type of the caret's line; null for a type that is not switchable. */
   element: SwitchableElement | null;
+  /** True from the time that the text gets the focus until `blur` is called. */
   isFocused: boolean;
   canUndo: boolean;
   canRedo: boolean;
@@ -71,7 +72,13 @@ export interface EditorAppearance {
   /** Height in points at the bottom that floating controls cover. */
   bottomInset: number;
   colors: Record<
-    'page' | 'text' | 'mutedText' | 'divider' | 'accent' | 'warning',
+    | 'page'
+    | 'text'
+    | 'mutedText'
+    | 'divider'
+    | 'accent'
+    | 'accentTint'
+    | 'warning',
     string
   >;
   labels: { textArea: string; placeholder: string };
@@ -156,7 +163,8 @@ export interface HostEnvelope {
   message: HostMessage;
 }
 
-export type EditorEvent = 'lengthLimitReached' | 'findRequested';
+export type EditorEvent =
+  'lengthLimitReached' | 'findRequested' | 'speechRequired' | 'sceneRequired';
 
 export type PageMessage =
   | { type: 'ready' }

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type {
   EditorCommand,
+  EditorEvent,
   EditorStatus,
   ExtensionChannel,
   PageBreak,
@@ -51,6 +52,8 @@ export interface EditorHandle {
   setPageBreaks(pageBreaks: readonly PageBreak[]): void;
   /** Highlights the matches of `query`; null ends the search. */
   setSearchQuery(query: SearchQuery | null): void;
+  /** Returns a function that unsubscribes. */
+  subscribeToEvent(event: EditorEvent, listener: () => void): () => void;
   /** Returns the host's end of the channel to the page extension `name`. */
   openChannel<Incoming, Outgoing>(
     name: string,

@@ -1,0 +1,41 @@
+import type { Extension } from '@codemirror/state';
+import { EditorView, ViewPlugin } from '@codemirror/view';
+
+const SCROLL_REPORT_DELAY_MS = 100;
+
+/** A line scrolled to the start sits below the margin that `appearance` sets. */
+function getFirstVisibleOffset(view: EditorView): number {
+  const top = view.scrollDOM.getBoundingClientRect().top - view.documentTop;
+  return view.lineBlockAtHeight(top + view.defaultLineHeight * 1.25).from;
+}
+
+/** Reports the first visible line, and keeps the caret above the keyboard. */
+export function trackViewport(onScroll: (offset: number) => void): Extension {
+  return ViewPlugin.define(view => {
+    let timer: ReturnType<typeof setTimeout> | null = null;
+
+    function scheduleReport(): void {
+      timer ??= setTimeout(() => {
+        timer = null;
+        onScroll(getFirstVisibleOffset(view));
+      }, SCROLL_REPORT_DELAY_MS);
+    }
+
+    function revealCaret(): void {
+      if (view.hasFocus) {
+        view.dispatch({
+          effects: EditorView.scrollIntoView(view.state.selection.main.head),
+        });
+      }
+    }
+
+    view.scrollDOM.addEventListener('scroll', scheduleReport);
+    window.addEventListener('resize', revealCaret);
+    return {
+      destroy() {
+        clearTimeout(timer ?? undefined);
+        window.removeEventListener('resize', revealCaret);
+      },
+    };
+  });
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Text } from '../../components/ui';
+import { useScript } from '../../storage/hooks';
+import type { ScriptDocument } from '../../storage/types';
+import { space, useTheme } from '../../theme';
+import { ScriptMenu } from './ScriptMenu';
+import { StatusLine } from './StatusLine';
+
+interface Props {
+  document: ScriptDocument;
+}
+
+export function EditorHeader({ document }: Props): ReactElement | null {
+  const { t } = useTranslation(['editor', 'common']);
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { scriptId } = document;
+  const script = useScript(scriptId);
+  if (!script) {
+    return null;
+  }
+
+  return (
+    <View style={[styles.header, { borderColor: colors.divider }]}>
+      <View style={styles.bar}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common:back')}
+          onPress={navigation.goBack}
+        />
+        <View style={styles.titleBlock}>
+          <Text role="heading" weight="700" numberOfLines={1}>
+            {script.title}
+          </Text>
+          <StatusLine syncState={script.syncState} />
+        </View>
+        <IconButton
+          icon={LayoutDashboard}
+          label={t('header.beats')}
+          onPress={() => navigation.navigate('BeatBoard', { scriptId })}
+        />
+        <IconButton
+          icon={Share}
+          label={t('header.export')}
+          onPress={() => navigation.navigate('Export', { scriptId })}
+        />
+        <ScriptMenu document={document} script={script} />
+      </View>
+      {script.syncState === 'conflict' && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon={TriangleAlert}
+          label={t('status.resolveConflict')}
+          onPress={() => navigation.navigate('Conflict', { scriptId })}
+          style={styles.conflictButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: StyleSheet.hairlineWidth },
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+  },
+  titleBlock: { flex: 1 },
+  conflictButton: { marginHorizontal: space.lg, marginBottom: space.sm },
+});

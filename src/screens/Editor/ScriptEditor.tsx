@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Screen } from '../../components/ui';
+import { EditorContext } from '../../editor/EditorContext';
+import { EditorSurface } from '../../editor/EditorSurface';
+import { useEditorHost } from '../../editor/useEditorHost';
+import type { ScriptDocument } from '../../storage/types';
+import { useTheme } from '../../theme';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
+import { useEditorFocus } from './useEditorFocus';
+import { useEditorMessages } from './useEditorMessages';
+import { useRequestedOffset } from './useRequestedOffset';
+
+interface Props {
+  document: ScriptDocument;
+}
+
+export function ScriptEditor({ document }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { host, webViewRef } = useEditorHost(document);
+  useEditorFocus(host, document);
+  useEditorMessages(host);
+  useRequestedOffset(host);
+
+  return (
+    <EditorContext value={host}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Screen isScrollable={false}>
+          <EditorHeader document={document} />
+          <View style={[styles.fill, { backgroundColor: colors.page }]}>
+            <EditorSurface host={host} webViewRef={webViewRef} />
+          </View>
+          <EditorFooter document={document} />
+        </Screen>
+      </KeyboardAvoidingView>
+    </EditorContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

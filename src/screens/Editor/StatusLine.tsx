@@ -1,0 +1,55 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSaveState } from '../../storage/hooks';
+import type { SyncState } from '../../storage/types';
+import { space, useTheme } from '../../theme';
+
+const SAVE_ICONS = {
+  saved: { icon: Check, color: 'accent' },
+  saving: { icon: Ellipsis, color: 'mutedText' },
+  failed: { icon: TriangleAlert, color: 'danger' },
+} as const;
+
+interface Props {
+  syncState: SyncState;
+}
+
+export function StatusLine({ syncState }: Props): ReactElement {
+  const { t } = useTranslation('editor');
+  const { colors } = useTheme();
+  const saveState = useSaveState();
+  const isOnline = useIsOnline();
+  const { icon: SaveIcon, color } = SAVE_ICONS[saveState];
+  const hasFailed = saveState === 'failed';
+  const connectionState =
+    isOnline || syncState === 'conflict' ? syncState : 'offline';
+
+  return (
+    <View style={styles.line}>
+      <SaveIcon size={12} color={colors[color]} />
+      <Text
+        role={hasFailed ? 'alert' : undefined}
+        variant="caption"
+        color={hasFailed ? 'danger' : 'mutedText'}
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {t(`status.${saveState}`)}
+        {!hasFailed &&
+          connectionState !== 'local' &&
+          ` · ${t(`status.${connectionState}`)}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  text: { flexShrink: 1 },
+});
