@@ -5,12 +5,14 @@ import type { Device } from './Device';
 /** The part of CodeMirror's `EditorView` that the tests use. */
 interface ContentElement extends HTMLElement {
   cmTile: {
-    view: {
-      state: {
-        doc: { toString(): string };
-        selection: { main: { head: number } };
+    root: {
+      view: {
+        state: {
+          doc: { toString(): string };
+          selection: { main: { head: number } };
+        };
+        dispatch(spec: object): void;
       };
-      dispatch(spec: object): void;
     };
   };
 }
@@ -36,14 +38,14 @@ export class ScriptEditor {
 
   getText(): Promise<string> {
     return this.content.evaluate((element: ContentElement) =>
-      element.cmTile.view.state.doc.toString(),
+      element.cmTile.root.view.state.doc.toString(),
     );
   }
 
   getCaretOffset(): Promise<number> {
     return this.content.evaluate(
       (element: ContentElement) =>
-        element.cmTile.view.state.selection.main.head,
+        element.cmTile.root.view.state.selection.main.head,
     );
   }
 
@@ -62,7 +64,7 @@ export class ScriptEditor {
     await this.content.focus();
     await this.content.evaluate(
       (element: ContentElement, selection) =>
-        element.cmTile.view.dispatch({ selection, scrollIntoView: true }),
+        element.cmTile.root.view.dispatch({ selection, scrollIntoView: true }),
       { anchor, head },
     );
     await this.waitForBridge();

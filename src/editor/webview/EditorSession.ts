@@ -133,7 +133,9 @@ export class EditorSession {
           this.link.publish(this.view.state);
         },
         // Applies the formatting that waited for the composition.
-        compositionend: () => setTimeout(() => this.view.dispatch({})),
+        compositionend: () => {
+          setTimeout(() => this.view.dispatch({}));
+        },
       }),
     ];
   }
