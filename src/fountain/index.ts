@@ -24,6 +24,7 @@ export {
   getOutline,
   getSceneLabel,
   getScenes,
+  getSpeakers,
   type OutlineItem,
   type OutlineScene,
   type OutlineSection,

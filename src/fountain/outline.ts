@@ -101,10 +101,14 @@ export interface OutlineFilter {
   characterKey: string | null;
 }
 
+/** Returns `outline` itself when the filter is empty. */
 export function filterOutline(
   outline: readonly OutlineItem[],
   { query, characterKey }: OutlineFilter,
-): OutlineItem[] {
+): readonly OutlineItem[] {
+  if (query.trim() === '' && characterKey === null) {
+    return outline;
+  }
   return outline.filter(item => {
     const scene = item.kind === 'scene' ? item : undefined;
     if (characterKey !== null && !scene?.characters.has(characterKey)) {
@@ -112,7 +116,6 @@ export function filterOutline(
     }
     const names = scene?.characters.values() ?? [];
     return (
-      query.trim() === '' ||
       (scene && getSceneLabel(scene) === query.trim()) ||
       includesQuery([item.title, item.synopsis, ...names].join('\n'), query)
     );
@@ -122,4 +125,23 @@ export function filterOutline(
 /** Returns the scene's written number, or else its position. */
 export function getSceneLabel(scene: OutlineScene): string {
   return scene.sceneNumber ?? String(scene.ordinal);
+}
+
+export interface Speaker {
+  key: string;
+  name: string;
+  sceneCount: number;
+}
+
+/** Returns the characters who speak in a scene, most scenes first. */
+export function getSpeakers(outline: readonly OutlineItem[]): Speaker[] {
+  const speakers = new Map<string, Speaker>();
+  for (const scene of getScenes(outline)) {
+    for (const [key, name] of scene.characters) {
+      const speaker = speakers.get(key) ?? { key, name, sceneCount: 0 };
+      speaker.sceneCount += 1;
+      speakers.set(key, speaker);
+    }
+  }
+  return [...speakers.values()].sort((a, b) => b.sceneCount - a.sceneCount);
 }

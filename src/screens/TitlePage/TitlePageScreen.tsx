@@ -1,3 +1,62 @@
-export function TitlePageScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Screen, Text, TextField } from '../../components/ui';
+import { TITLE_FIELD_NAMES, type TitleFieldName } from '../../fountain';
+import type { ScreenProps } from '../../navigation/routes';
+import { DocumentGate } from '../../storage/DocumentGate';
+import { useSaveState } from '../../storage/hooks';
+import type { ScriptDocument } from '../../storage/types';
+import { TitlePagePreview } from './TitlePagePreview';
+import { useTitleForm } from './useTitleForm';
+
+interface Props {
+  document: ScriptDocument;
+}
+
+const MULTILINE_FIELDS: readonly TitleFieldName[] = ['contact', 'notes'];
+
+function TitlePageForm({ document }: Props): ReactElement {
+  const { t } = useTranslation('tools');
+  const saveState = useSaveState();
+  const { values, setValue } = useTitleForm(document);
+  const [initialValues] = useState(values);
+
+  return (
+    <Screen
+      title={t('titlePage.title')}
+      footer={
+        saveState === 'failed' && (
+          <Notice tone="error" message={t('titlePage.saveFailed')} />
+        )
+      }
+    >
+      <TitlePagePreview values={values} />
+      {TITLE_FIELD_NAMES.map(name => (
+        <TextField
+          key={name}
+          label={t(`titlePage.fields.${name}`)}
+          placeholder={t(`titlePage.placeholders.${name}`)}
+          value={values[name]}
+          multiline={
+            MULTILINE_FIELDS.includes(name) ||
+            initialValues[name].includes('\n')
+          }
+          onChangeText={value => setValue(name, value)}
+        />
+      ))}
+      <Text variant="footnote" color="mutedText">
+        {t('titlePage.note')}
+      </Text>
+    </Screen>
+  );
+}
+
+export function TitlePageScreen({
+  route,
+}: ScreenProps<'TitlePage'>): ReactElement {
+  return (
+    <DocumentGate scriptId={route.params.scriptId}>
+      {document => <TitlePageForm document={document} />}
+    </DocumentGate>
+  );
 }

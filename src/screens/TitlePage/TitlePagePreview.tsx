@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/ui';
+import { getTitleValueText, type TitleValues } from '../../fountain';
+import { cornerRadius, scriptFonts, space, useTheme } from '../../theme';
+
+interface Props {
+  values: TitleValues;
+}
+
+/** The centred block of the title page, as it is printed. */
+export function TitlePagePreview({ values }: Props): ReactElement {
+  const { t } = useTranslation('tools');
+  const { colors } = useTheme();
+  const title = getTitleValueText(values.title);
+
+  return (
+    <View
+      testID="title-page-preview"
+      style={[
+        styles.page,
+        { backgroundColor: colors.page, borderColor: colors.divider },
+      ]}
+    >
+      <Text
+        align="center"
+        color={title ? 'text' : 'mutedText'}
+        numberOfLines={3}
+        style={styles.title}
+      >
+        {title || t('titlePage.previewPlaceholder')}
+      </Text>
+      {(['credit', 'author', 'source'] as const)
+        .filter(name => values[name].trim() !== '')
+        .map(name => (
+          <Text key={name} align="center" numberOfLines={2} style={styles.line}>
+            {getTitleValueText(values[name])}
+          </Text>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {
+    minHeight: 184,
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: cornerRadius.md,
+  },
+  title: {
+    marginBottom: space.xs,
+    fontFamily: scriptFonts.bold,
+    fontSize: 17,
+    lineHeight: 24,
+  },
+  line: { fontFamily: scriptFonts.regular, fontSize: 13, lineHeight: 18 },
+});

@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  readTitleValues,
+  writeTitleValues,
+  type TitleFieldName,
+  type TitleValues,
+} from '../../fountain';
+import { usePlatform } from '../../platform';
+import type { ScriptDocument } from '../../storage/types';
+import { useApplyCommand } from '../../tools/useApplyCommand';
+import { useDocumentText } from '../../storage/hooks';
+
+interface TitleForm {
+  values: TitleValues;
+  setValue(name: TitleFieldName, value: string): void;
+}
+
+/** Keys typed within this time of the first become one undo step. */
+const WRITE_DELAY_MS = 1000;
+
+/**
+ * Writes typed values to the script after a short delay, and at once when the
+ * app is backgrounded or the form closes.
+ */
+export function useTitleForm(document: ScriptDocument): TitleForm {
+  const { appState } = usePlatform();
+  const applyCommand = useApplyCommand(document);
+  const text = useDocumentText(document);
+  // The script stores trimmed values, so an edited field shows its own text.
+  const [typedValues, setTypedValues] = useState<Partial<TitleValues>>({});
+  const pendingValuesRef = useRef<Partial<TitleValues>>({});
+  const timerRef = useRef<ReturnType<typeof setTimeout> | null>(null);
+
+  const writePendingValues = useCallback(() => {
+    if (timerRef.current !== null) {
+      clearTimeout(timerRef.current);
+      timerRef.current = null;
+    }
+    const changes = writeTitleValues(
+      document.getText(),
+      pendingValuesRef.current,
+    );
+    if (changes.empty || applyCommand(changes)) {
+      pendingValuesRef.current = {};
+    }
+  }, [document, applyCommand]);
+
+  useEffect(() => {
+    const unsubscribe = appState.subscribe(() => {
+      writePendingValues();
+      // A failed save is retried, and shown, by the storage.
+      document.flush().catch(() => undefined);
+    });
+    return () => {
+      unsubscribe();
+      writePendingValues();
+    };
+  }, [appState, document, writePendingValues]);
+
+  function setValue(name: TitleFieldName, value: string): void {
+    setTypedValues(current => ({ ...current, [name]: value }));
+    pendingValuesRef.current[name] = value;
+    timerRef.current ??= setTimeout(writePendingValues, WRITE_DELAY_MS);
+  }
+
+  return { values: { ...readTitleValues(text), ...typedValues }, setValue };
+}
