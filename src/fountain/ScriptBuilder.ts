@@ -1,5 +1,5 @@
 import { DELIMITER_LENGTH } from './comments';
-import { PLAIN_STYLE } from './emphasis';
+import { createPlainRuns } from './formatRuns';
 import { getLineRuns } from './inline';
 import { getLineLayout, type LineLayout } from './lineLayout';
 import type {
@@ -37,6 +37,8 @@ export class ScriptBuilder {
   private blankRunLength = 0;
   private noteLines: string[] = [];
   private noteFrom = 0;
+  /** True when a comment splits the latest element line, so that its rest follows. */
+  private endsInComment = false;
 
   addLine(line: FountainLine): void {
     if (line.type === 'blank') {
@@ -71,8 +73,21 @@ export class ScriptBuilder {
   private addElementLine(line: FountainLine, type: ElementType): void {
     const layout = getLineLayout(line);
     const elementLine = { from: line.from, runs: getLineRuns(line, layout) };
+    const continuesLine = this.endsInComment;
+    this.endsInComment = line.comments.some(
+      comment => !comment.hasClosingDelimiter,
+    );
     if (this.currentElement?.type === type && MULTILINE_TYPES.includes(type)) {
-      this.currentElement.lines.push(elementLine);
+      const { lines } = this.currentElement;
+      if (continuesLine && line.comments[0]?.hasOpeningDelimiter === false) {
+        const { from, runs } = lines[lines.length - 1];
+        lines[lines.length - 1] = {
+          from,
+          runs: [...runs, ...createPlainRuns(' '), ...elementLine.runs],
+        };
+      } else {
+        lines.push(elementLine);
+      }
       this.currentElement.to = line.to;
       return;
     }
@@ -152,7 +167,7 @@ export class ScriptBuilder {
       to,
       lines: this.noteLines.map(text => ({
         from,
-        runs: text ? [{ text, ...PLAIN_STYLE }] : [],
+        runs: text ? createPlainRuns(text) : [],
       })),
       blankLinesBefore: this.blankLineCount,
       isInSpeech: false,

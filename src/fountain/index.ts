@@ -32,5 +32,16 @@ export {
 export { parseSceneHeading, type SceneHeading } from './sceneHeading';
 export { moveScene } from './moveScene';
 export { findNameOccurrences, renameCharacter } from './renameCharacter';
-export { getStatistics, type NamedCount, type ScriptStatistics } from './statistics';
-export { readTitleValues, TITLE_FIELD_NAMES, writeTitleValues, type TitleFieldName, type TitleValues } from './titlePage';
+export {
+  getStatistics,
+  type NamedCount,
+  type ScriptStatistics,
+} from './statistics';
+export {
+  getTitleValueText,
+  readTitleValues,
+  TITLE_FIELD_NAMES,
+  writeTitleValues,
+  type TitleFieldName,
+  type TitleValues,
+} from './titlePage';

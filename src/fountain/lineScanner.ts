@@ -21,10 +21,14 @@ export const INITIAL_LINE_STATE: LineState = {
   commentState: NO_COMMENTS,
 };
 
-/** Reports whether the first line after `number` that is not a comment has text. */
+/**
+ * Reports whether the first line after `number` that is not a comment has text.
+ * After `CUT TO:`, a boneyard stands for the blank line that a transition needs.
+ */
 function isBeforeText(
   source: LineSource,
   number: number,
+  lineText: string,
   commentState: CommentState,
 ): boolean {
   let state = commentState;
@@ -34,7 +38,10 @@ function isBeforeText(
     if (maskComments(text, state.comments).trim() !== '') {
       return true;
     }
-    if (state.comments.length === 0) {
+    if (
+      state.comments.length === 0 ||
+      (state.comments[0].kind === 'boneyard' && lineText.endsWith('TO:'))
+    ) {
       return false;
     }
   }
@@ -59,7 +66,7 @@ export function scanLine(
     comments.length > 0 && visibleText === ''
       ? comments[0].kind
       : classifyLine(visibleText, previous.nextContext, () =>
-          isBeforeText(source, number, commentState),
+          isBeforeText(source, number, visibleText, commentState),
         );
   const nextContext = getNextContext(type, previous.nextContext);
   return { type, nextContext, commentState };

@@ -78,7 +78,7 @@ function findTimeSeparator(text: string): RegExpExecArray | undefined {
 /** Splits the printed text of a scene heading. */
 export function parseSceneHeading(text: string): SceneHeading {
   const prefix = SCENE_PREFIX.exec(text)?.[0].trimEnd() ?? '';
-  const rest = text.slice(prefix.length);
+  const rest = text.slice(prefix.length).replace(/^\s+[-–—]+(?=\s+\S)/, '');
   const separator = findTimeSeparator(rest);
   const timeOfDay = separator
     ? rest.slice(separator.index + separator[0].length).trim()

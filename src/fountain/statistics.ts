@@ -54,7 +54,9 @@ export function getStatistics(document: FountainDocument): ScriptStatistics {
   let speaker: NamedCount | undefined;
   let sceneDaylight: Daylight = 'unspecified';
 
-  for (const element of readScript(document).elements.filter(isPrintedElement)) {
+  for (const element of readScript(document).elements.filter(
+    isPrintedElement,
+  )) {
     const text = getElementText(element);
     const count = countWords(text);
     if (element.type === 'sceneHeading') {

@@ -5,10 +5,10 @@ import type { LineContext, LineType } from './types';
 export const CONTINUATION_LINE = '  ';
 
 export const SCENE_PREFIX =
-  /^(?:INT\.?\/EXT|EXT\.?\/INT|I\/E|INT|EXT|EST)[. ]/i;
+  /^(?:INT\.?\/EXT|EXT\.?\/INT|I\.?\/E|INT|EXT|EST)[. ]/i;
 
 const FIRST_TITLE_KEY =
-  /^(?:title|credit|authors?|source|draft date|draft|date|contact|contact info|copyright|notes|revision|format)[ \t]*:/i;
+  /^\ufeff?(?:title|credit|authors?|source|draft date|draft|date|contact|contact info|copyright|notes|revision|format)[ \t]*:/i;
 const TITLE_KEY = /^[^\s:][^:]*:(?!\/\/)/;
 const FORCED_SCENE_HEADING = /^\.[\p{L}\p{N}]/u;
 const PAGE_BREAK = /^={3,}$/;
@@ -119,8 +119,10 @@ export function getNextContext(
 ): LineContext {
   switch (type) {
     case 'note':
-    case 'boneyard':
       return context;
+    case 'boneyard':
+      // A heading can follow directly, but a speech or title page continues.
+      return context === 'paragraph' ? 'boundary' : context;
     case 'blank':
       return context === 'start' ? 'start' : 'boundary';
     case 'section':

@@ -1,6 +1,7 @@
 import { ChangeSet } from '@codemirror/state';
 import { formatTitleField, joinTitleFields } from './formatScript';
 import { splitLines, type FountainDocument } from './FountainDocument';
+import { getElementText, parseScript } from './script';
 import type { TextRange } from './types';
 
 /** The keys of each field, in title page order. A new field gets the first. */
@@ -120,4 +121,12 @@ export function writeTitleValues(
     },
     text.length,
   );
+}
+
+/** Returns the printed text of a title value, without its markup. */
+export function getTitleValueText(value: string): string {
+  const [field] = parseScript(
+    formatTitleField('Title', splitLines(value)),
+  ).titlePage;
+  return field ? getElementText(field) : '';
 }

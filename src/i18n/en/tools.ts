@@ -60,8 +60,6 @@ export const tools = {
   },
   titlePage: {
     title: 'Title page',
-    saveFailed:
-      'Couldn’t save to this phone. Your text is still here, and Sceneway keeps trying.',
     previewPlaceholder: 'Untitled',
     note: 'Changes are saved as you type. Empty fields are left off the page.',
     fields: {

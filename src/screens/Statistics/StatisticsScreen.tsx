@@ -33,7 +33,10 @@ function StatisticsContent({ document }: Props): ReactElement {
         title={t('statistics.emptyTitle')}
         message={t('statistics.emptyMessage')}
       >
-        <Button label={t('statistics.emptyAction')} onPress={navigation.goBack} />
+        <Button
+          label={t('statistics.emptyAction')}
+          onPress={navigation.goBack}
+        />
       </StateMessage>
     );
   }

@@ -23,7 +23,12 @@ export function TotalTiles({ statistics, pageCount }: Props): ReactElement {
   return (
     <View style={styles.tiles}>
       {totals.map(([name, value]) => (
-        <Card key={name} accessible testID={`total-${name}`} style={styles.tile}>
+        <Card
+          key={name}
+          accessible
+          testID={`total-${name}`}
+          style={styles.tile}
+        >
           <Text variant="largeTitle">
             {value === undefined
               ? t('statistics.countingPages')

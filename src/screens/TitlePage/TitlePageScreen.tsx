@@ -1,11 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen, Text, TextField } from '../../components/ui';
-import { TITLE_FIELD_NAMES, type TitleFieldName } from '../../fountain';
+import { Notice, Screen, Spinner, Text, TextField } from '../../components/ui';
+import {
+  TITLE_FIELD_NAMES,
+  type FountainDocument,
+  type TitleFieldName,
+} from '../../fountain';
 import type { ScreenProps } from '../../navigation/routes';
 import { DocumentGate } from '../../storage/DocumentGate';
 import { useSaveState } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
+import { useFountainDocument } from '../../tools/useFountainDocument';
 import { TitlePagePreview } from './TitlePagePreview';
 import { useTitleForm } from './useTitleForm';
 
@@ -13,12 +18,16 @@ interface Props {
   document: ScriptDocument;
 }
 
+interface FormProps extends Props {
+  parsed: FountainDocument;
+}
+
 const MULTILINE_FIELDS: readonly TitleFieldName[] = ['contact', 'notes'];
 
-function TitlePageForm({ document }: Props): ReactElement {
-  const { t } = useTranslation('tools');
+function TitlePageForm({ document, parsed }: FormProps): ReactElement {
+  const { t } = useTranslation(['tools', 'storage']);
   const saveState = useSaveState();
-  const { values, setValue } = useTitleForm(document);
+  const { values, setValue } = useTitleForm(document, parsed);
   const [initialValues] = useState(values);
 
   return (
@@ -26,7 +35,7 @@ function TitlePageForm({ document }: Props): ReactElement {
       title={t('titlePage.title')}
       footer={
         saveState === 'failed' && (
-          <Notice tone="error" message={t('titlePage.saveFailed')} />
+          <Notice tone="error" message={t('storage:saveFailed')} />
         )
       }
     >
@@ -51,12 +60,24 @@ function TitlePageForm({ document }: Props): ReactElement {
   );
 }
 
+function TitlePageContent({ document }: Props): ReactElement {
+  const { t } = useTranslation('tools');
+  const parsed = useFountainDocument(document);
+  return parsed ? (
+    <TitlePageForm document={document} parsed={parsed} />
+  ) : (
+    <Screen title={t('titlePage.title')}>
+      <Spinner />
+    </Screen>
+  );
+}
+
 export function TitlePageScreen({
   route,
 }: ScreenProps<'TitlePage'>): ReactElement {
   return (
     <DocumentGate scriptId={route.params.scriptId}>
-      {document => <TitlePageForm document={document} />}
+      {document => <TitlePageContent document={document} />}
     </DocumentGate>
   );
 }

@@ -1,14 +1,20 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   readTitleValues,
   writeTitleValues,
+  type FountainDocument,
   type TitleFieldName,
   type TitleValues,
 } from '../../fountain';
 import { usePlatform } from '../../platform';
 import type { ScriptDocument } from '../../storage/types';
 import { useApplyCommand } from '../../tools/useApplyCommand';
-import { useDocumentText } from '../../storage/hooks';
 
 interface TitleForm {
   values: TitleValues;
@@ -22,14 +28,22 @@ const WRITE_DELAY_MS = 1000;
  * Writes typed values to the script after a short delay, and at once when the
  * app is backgrounded or the form closes.
  */
-export function useTitleForm(document: ScriptDocument): TitleForm {
+export function useTitleForm(
+  document: ScriptDocument,
+  parsed: FountainDocument,
+): TitleForm {
   const { appState } = usePlatform();
   const applyCommand = useApplyCommand(document);
-  const text = useDocumentText(document);
   // The script stores trimmed values, so an edited field shows its own text.
   const [typedValues, setTypedValues] = useState<Partial<TitleValues>>({});
   const pendingValuesRef = useRef<Partial<TitleValues>>({});
   const timerRef = useRef<ReturnType<typeof setTimeout> | null>(null);
+
+  const parsedRef = useRef(parsed);
+
+  useLayoutEffect(() => {
+    parsedRef.current = parsed;
+  }, [parsed]);
 
   const writePendingValues = useCallback(() => {
     if (timerRef.current !== null) {
@@ -37,19 +51,18 @@ export function useTitleForm(document: ScriptDocument): TitleForm {
       timerRef.current = null;
     }
     const changes = writeTitleValues(
-      document.getText(),
+      parsedRef.current,
       pendingValuesRef.current,
     );
     if (changes.empty || applyCommand(changes)) {
       pendingValuesRef.current = {};
     }
-  }, [document, applyCommand]);
+  }, [applyCommand]);
 
   useEffect(() => {
     const unsubscribe = appState.subscribe(() => {
       writePendingValues();
-      // A failed save is retried, and shown, by the storage.
-      document.flush().catch(() => undefined);
+      document.flush().catch(console.error);
     });
     return () => {
       unsubscribe();
@@ -63,5 +76,5 @@ export function useTitleForm(document: ScriptDocument): TitleForm {
     timerRef.current ??= setTimeout(writePendingValues, WRITE_DELAY_MS);
   }
 
-  return { values: { ...readTitleValues(text), ...typedValues }, setValue };
+  return { values: { ...readTitleValues(parsed), ...typedValues }, setValue };
 }

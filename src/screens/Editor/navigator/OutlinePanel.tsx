@@ -81,7 +81,10 @@ export function OutlinePanel({
 
   function getMoveActions(scene: OutlineScene): RowAction[] {
     const index = outline.indexOf(scene);
-    const targets = { moveUp: outline[index - 1], moveDown: outline[index + 1] };
+    const targets = {
+      moveUp: outline[index - 1],
+      moveDown: outline[index + 1],
+    };
     return (['moveUp', 'moveDown'] as const)
       .filter(name => targets[name] !== undefined)
       .map(name => ({

@@ -51,7 +51,10 @@ export function OutlineRow({
       ? t('navigator.section', { title })
       : t('navigator.scene', { number, title });
   const label = placement
-    ? t(placement === 'before' ? 'navigator.moveBefore' : 'navigator.moveAfter', { target: name })
+    ? t(
+        placement === 'before' ? 'navigator.moveBefore' : 'navigator.moveAfter',
+        { target: name },
+      )
     : [
         name,
         pageNumber && t('navigator.pageLabel', { number: pageNumber }),
@@ -96,7 +99,10 @@ export function OutlineRow({
         )}
         <View style={styles.text}>
           {number === null ? (
-            <Text variant={indentDepth === 0 ? 'headline' : 'body'} weight="700">
+            <Text
+              variant={indentDepth === 0 ? 'headline' : 'body'}
+              weight="700"
+            >
               {title}
             </Text>
           ) : (
@@ -156,7 +162,12 @@ const styles = StyleSheet.create({
     paddingStart: 13,
     paddingVertical: space.md,
   },
-  number: { minWidth: 22, maxWidth: '25%', lineHeight: 20, fontVariant: ['tabular-nums'] },
+  number: {
+    minWidth: 22,
+    maxWidth: '25%',
+    lineHeight: 20,
+    fontVariant: ['tabular-nums'],
+  },
   text: { flex: 1, gap: 2 },
   heading: { fontFamily: scriptFonts.bold, fontSize: 14, lineHeight: 20 },
   page: { lineHeight: 20 },

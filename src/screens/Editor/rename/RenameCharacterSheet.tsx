@@ -26,7 +26,10 @@ function SheetContent({
   onClose,
 }: ContentProps): ReactElement {
   const parsed = useFountainDocument(document);
-  const index = useMemo(() => parsed && CompletionIndex.build(parsed), [parsed]);
+  const index = useMemo(
+    () => parsed && CompletionIndex.build(parsed),
+    [parsed],
+  );
 
   if (!index) {
     return <Spinner />;
@@ -55,7 +58,9 @@ export function RenameCharacterSheet({
 
   return (
     <Sheet
-      title={name === null ? t('rename.title') : t('rename.titleWithName', { name })}
+      title={
+        name === null ? t('rename.title') : t('rename.titleWithName', { name })
+      }
       icon={UserRoundPen}
       isVisible={isVisible}
       isScrollable={name !== null}
