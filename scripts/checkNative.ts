@@ -31,7 +31,7 @@ interface AutolinkingConfig {
 function runCommand(command: string, args: string[]): string {
   return execFileSync(command, args, {
     encoding: 'utf8',
-    stdio: 'pipe',
+    stdio: ['ignore', 'pipe', 'inherit'],
     maxBuffer: Infinity,
   });
 }

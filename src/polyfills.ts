@@ -1,5 +1,4 @@
 // Standard APIs that Hermes lacks. Entry points import this module first.
 import 'react-native-get-random-values';
 import 'react-native-url-polyfill/auto';
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import 'intl-pluralrules';

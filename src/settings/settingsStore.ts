@@ -16,6 +16,7 @@ const settingsSchema = z.object({
     .max(MAX_SCRIPT_FONT_SIZE)
     .catch(16),
   paperSize: z.enum(['letter', 'a4']).catch('letter'),
+  librarySortOrder: z.enum(['edited', 'created', 'name']).catch('edited'),
   exportFormat: z.enum(['pdf', 'fdx', 'fountain', 'txt']).catch('pdf'),
   includeTitlePage: z.boolean().catch(true),
   includeSceneNumbers: z.boolean().catch(false),
