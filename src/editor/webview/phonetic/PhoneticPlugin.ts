@@ -1,0 +1,83 @@
+import type { EditorView, PluginValue, ViewUpdate } from '@codemirror/view';
+import type {
+  PhoneticHostMessage,
+  PhoneticPageMessage,
+} from '../../../phonetic/protocol';
+import type { ExtensionChannel } from '../../protocol';
+import { commitComposition } from '../composition';
+import { needsReplacement } from './committedWords';
+import { phoneticField, receiveMessage } from './phoneticField';
+import { replaceWord } from './replaceWord';
+
+export type PhoneticChannel = ExtensionChannel<
+  PhoneticHostMessage,
+  PhoneticPageMessage
+>;
+
+/** Asks the host for candidates, and applies the replacements that are known. */
+export class PhoneticPlugin implements PluginValue {
+  readonly destroy: () => void;
+  private readonly requestedWords = new Set<string>();
+
+  constructor(
+    private readonly view: EditorView,
+    private readonly channel: PhoneticChannel,
+  ) {
+    this.destroy = channel.subscribe(message => {
+      if (message.type === 'candidates') {
+        this.requestedWords.delete(message.latin);
+      } else {
+        this.requestedWords.clear();
+      }
+      view.dispatch({ effects: receiveMessage.of(message) });
+    });
+  }
+
+  update({ state }: ViewUpdate): void {
+    const { activeWord, lookup, committedWords } = state.field(phoneticField);
+    for (const word of committedWords) {
+      if (word.replacement === null) {
+        this.requestCandidates(word.latin);
+      }
+    }
+    if (activeWord && activeWord.latin.toLowerCase() !== lookup?.latin) {
+      this.requestCandidates(activeWord.latin);
+    }
+    if (committedWords.some(word => needsReplacement(word, state))) {
+      // A view cannot be updated from inside its own update.
+      queueMicrotask(() => this.applyNextReplacement());
+    }
+  }
+
+  private requestCandidates(word: string): void {
+    const latin = word.toLowerCase();
+    if (!this.requestedWords.has(latin)) {
+      this.requestedWords.add(latin);
+      this.channel.send({ type: 'lookUp', latin });
+    }
+  }
+
+  private applyNextReplacement(): void {
+    const { view } = this;
+    const word = view.state
+      .field(phoneticField)
+      .committedWords.find(
+        candidate =>
+          candidate.replacement !== null &&
+          needsReplacement(candidate, view.state),
+      );
+    if (!word?.replacement) {
+      return;
+    }
+    const { doc, selection } = view.state;
+    if (word.to === selection.main.head) {
+      commitComposition(view);
+    } else if (view.composing) {
+      // The keyboard is composing the next word. Its end causes another update.
+      return;
+    }
+    if (view.state.doc === doc) {
+      view.dispatch(replaceWord(view.state, word, word.replacement));
+    }
+  }
+}

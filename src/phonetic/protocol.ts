@@ -1,0 +1,19 @@
+/**
+ * The messages between phonetic typing's page extension and its host. Each
+ * `latin` is in lower case.
+ */
+
+export const PHONETIC_CHANNEL = 'phonetic';
+
+export const PHONETIC_SCOPES = ['dialogue', 'everything'] as const;
+
+export type PhoneticScope = (typeof PHONETIC_SCOPES)[number];
+
+export type PhoneticHostMessage =
+  /** A null `scope` turns phonetic typing off. */
+  | { type: 'configure'; scope: PhoneticScope | null }
+  | { type: 'candidates'; latin: string; candidates: readonly string[] };
+
+export type PhoneticPageMessage =
+  | { type: 'lookUp'; latin: string }
+  | { type: 'choose'; latin: string; word: string };
