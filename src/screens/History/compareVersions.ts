@@ -1,11 +1,6 @@
 import type { Text } from '@codemirror/state';
 import { diffArrays } from 'diff';
-import {
-  findOutlineIndex,
-  FountainDocument,
-  getOutline,
-  getScenes,
-} from '../../fountain';
+import { FountainDocument, getOutline, getScenes } from '../../fountain';
 import { diffLines, type Hunk } from '../../storage/comparison/diffLines';
 
 export interface LineRow {
@@ -98,12 +93,15 @@ export function compareVersions(
   const newLines = currentText.toJSON();
   const groups = groupHunks(diffLines(oldLines, newLines));
   const scenes = getScenes(getOutline(FountainDocument.parse(currentText)));
+  let sceneIndex = -1;
   let previousSceneIndex: number | undefined;
 
   const rows = groups.flatMap((hunks): ComparisonRow[] => {
     const lineNumber = Math.min(hunks[0].newStart + 1, currentText.lines);
     const offset = currentText.line(lineNumber).from;
-    const sceneIndex = findOutlineIndex(scenes, offset);
+    while (scenes[sceneIndex + 1]?.from <= offset) {
+      sceneIndex += 1;
+    }
     const separator: ComparisonRow =
       sceneIndex === previousSceneIndex
         ? { kind: 'gap' }
