@@ -86,7 +86,7 @@ export function VersionContent(props: Props): ReactElement {
 
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<typeof view>
         label={t('view')}
         options={[
           { value: 'changes', label: t('changes') },
