@@ -12,7 +12,7 @@ const RANDOM_MODULUS = 2_147_483_647;
 const RANDOM_MULTIPLIER = 48_271;
 
 /** Returns a Lehmer generator of numbers from 0 up to, and not including, 1. */
-function createRandom(seed: number): () => number {
+export function createRandom(seed: number): () => number {
   let state = (Math.abs(seed) % (RANDOM_MODULUS - 1)) + 1;
   return () => {
     state = (state * RANDOM_MULTIPLIER) % RANDOM_MODULUS;

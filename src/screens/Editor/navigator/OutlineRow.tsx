@@ -129,7 +129,7 @@ export function OutlineRow({
           )
         )}
       </Touchable>
-      {onStartMove ? (
+      {onStartMove && number !== null ? (
         <IconButton
           icon={ArrowUpDown}
           iconSize={16}
