@@ -112,6 +112,8 @@ function sealOp(
   const { id, title, deletedAt } = getMetadata(context, document);
   const { base, conflict } = tracked;
   const isDeleted = deletedAt !== null;
+  const isUpload = base.version === 0;
+  const sendsDeletion = isDeleted !== base.isDeleted || (isUpload && isDeleted);
   const text = document.getText();
   const changes = composeOutbox(tracked, text);
   const op: SentOp = {
@@ -122,8 +124,8 @@ function sealOp(
       baseVersion: base.version,
       patch: convertChangesToPatch(changes),
       checksum: context.checksums.getChecksum(text),
-      title: base.version === 0 || title !== base.title ? title : undefined,
-      deleted: isDeleted === base.isDeleted ? undefined : isDeleted,
+      title: isUpload || title !== base.title ? title : undefined,
+      deleted: sendsDeletion ? isDeleted : undefined,
       // Deleting a script gives up this device's side of its conflict.
       resolution: conflict && isDeleted ? 'theirs' : conflict?.resolution,
     },

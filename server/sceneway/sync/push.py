@@ -85,7 +85,7 @@ def _update_script(
     was_deleted = script.deleted_at is not None
     # An edit outranks a deletion that was made without seeing it, in either order.
     if request.deleted:
-        is_deleted = was_deleted or base == theirs
+        is_deleted = was_deleted or (base == theirs and request.base_version > 0)
     else:
         is_deleted = was_deleted and request.deleted is None and mine == base
 
