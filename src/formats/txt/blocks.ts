@@ -70,6 +70,7 @@ export function splitBlocks(text: string): Block[] {
     const row = parseRow(line);
     if (line === FORM_FEED) {
       isAfterFormFeed = true;
+      blankRowsBefore = 0;
     } else if (isPageNumber(row)) {
       // A numbered page follows a natural page break, not a forced one.
       isAfterFormFeed = false;

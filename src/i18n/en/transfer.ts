@@ -58,7 +58,8 @@ export const transfer = {
     preview: 'Preview',
     previewLoading: 'Laying out pages…',
     previewFailed: 'The preview couldn’t be drawn.',
-    previewTitlePage: 'Title page',
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
     previewPage: 'Page {{number}}',
     enlargePage: 'Enlarge {{page}}',
     missingCharacters: {

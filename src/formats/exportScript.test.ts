@@ -1,0 +1,43 @@
+import { readProjectAsset } from '../../scripts/readProjectAsset';
+import { FontLibrary } from '../pagination/fonts/FontLibrary';
+import { TaskCancelledError } from '../pagination/task';
+import { exportScript } from './exportScript';
+import { EXPORT_FORMATS } from './types';
+
+function exportAs(format, text, task = {}) {
+  const options = {
+    format,
+    paperSize: 'letter',
+    includeTitlePage: false,
+    includeSceneNumbers: false,
+  } as const;
+  const fonts = new FontLibrary(readProjectAsset);
+  return exportScript({ title: 'Salt/Year', text }, options, fonts, task);
+}
+
+test.each([
+  ['pdf', 'application/pdf', '%PDF-'],
+  ['fdx', 'application/xml', '<?xml'],
+  ['fountain', 'application/octet-stream', '*Dust'],
+  ['txt', 'text/plain', 'Dust.'],
+])('writes %s as %s', async (format, mimeType, expectedStart) => {
+  const file = await exportAs(format, '*Dust.*');
+
+  expect(file).toMatchObject({ name: `Salt Year.${format}`, mimeType });
+  expect(Buffer.from(file.bytes).toString('utf8', 0, 5)).toBe(expectedStart);
+});
+
+test.each(EXPORT_FORMATS)(
+  'a running %s export can be cancelled',
+  async format => {
+    const controller = new AbortController();
+    const task = {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    };
+
+    await expect(
+      exportAs(format, 'Dust falls.\n\n'.repeat(200_000), task),
+    ).rejects.toThrow(TaskCancelledError);
+  },
+);
