@@ -36,7 +36,6 @@ def create_api() -> APIFlask:
     """Create the routes alone, which is all that the OpenAPI document needs."""
     app = APIFlask("sceneway", title="Sceneway API", version="1", spec_path=None, docs_path=None)
     app.openapi_version = "3.1.0"
-    app.security_schemes = {"BearerAuth": {"type": "http", "scheme": "bearer"}}
     # Escaping would double the size of Indic text.
     app.json.ensure_ascii = False  # type: ignore[attr-defined]
     register_error_handlers(app)

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import ParamSpec, TypeVar
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, HTTPTokenAuth
 from flask import g, request
 
 from sceneway.auth.models import DeviceSession, Profile
@@ -15,8 +15,10 @@ from sceneway.errors import ApiError
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
-# APIFlask offers its documentation decorator only as a method of an app or a blueprint.
-document_bearer_auth = APIBlueprint("guards", __name__).doc(security="BearerAuth")
+bearer_auth = HTTPTokenAuth(name="BearerAuth")
+
+# APIFlask offers this decorator, which also documents the route, only as a blueprint's method.
+require_bearer_token = APIBlueprint("guards", __name__).auth_required(bearer_auth)
 
 
 def get_current_device_session() -> DeviceSession:
@@ -34,15 +36,14 @@ def get_current_profile() -> Profile:
     return get_current_device_session().profile
 
 
+@bearer_auth.verify_token
+def verify_bearer_token(_token: str) -> Profile:
+    return get_current_profile()
+
+
 def require_profile(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
     """Answer 401 without a valid access token."""
-
-    @wraps(view)
-    def call_view(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
-        get_current_device_session()
-        return view(*args, **kwargs)
-
-    return document_bearer_auth(call_view)
+    return require_bearer_token(view)
 
 
 def require_pro(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
@@ -54,4 +55,4 @@ def require_pro(view: Callable[Parameters, Result]) -> Callable[Parameters, Resu
             raise ApiError(402, "pro_required", "This route requires the pro tier.")
         return view(*args, **kwargs)
 
-    return document_bearer_auth(call_view)
+    return require_profile(call_view)
