@@ -58,8 +58,8 @@ export const SPELLING_GUIDE: Record<LanguageCode, readonly SpellingTip[]> = {
     {
       topic: 'longVowels',
       examples: [
-        ['kalam', 'కలం'],
-        ['kaalam', 'కాలం'],
+        ['pani', 'పని'],
+        ['paata', 'పాట'],
       ],
     },
     {

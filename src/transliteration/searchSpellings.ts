@@ -37,8 +37,10 @@ const BEAM_MARGIN = 7;
 const NGRAM_WEIGHT = 0.4;
 const UNLISTED_COST = 3;
 const FREQUENCY_CLASS_BONUS = 0.4;
-/** Replaces the n-gram and frequency terms for a word of everyday speech. */
-const EVERYDAY_COST = -3;
+// A word of everyday speech is scored by its spelling alone: it wins when the
+// spelling is close, and does not displace a word that was spelled exactly.
+const EVERYDAY_BONUS = 4;
+const EVERYDAY_RULE_WEIGHT = 2;
 
 function createBeam(): Beam {
   return { hypotheses: [], costLimit: Infinity };
@@ -118,7 +120,8 @@ function scoreCompleteWord(
   }
   const frequencyClass = getFrequencyClass(graph, word.arcIndex);
   if (frequencyClass === EVERYDAY_CLASS) {
-    return { text: word.text, cost: word.ruleCost + EVERYDAY_COST };
+    const cost = word.ruleCost * EVERYDAY_RULE_WEIGHT - EVERYDAY_BONUS;
+    return { text: word.text, cost };
   }
   const listCost =
     frequencyClass === 0
