@@ -1,0 +1,77 @@
+import type { Locator } from '@playwright/test';
+import { type Account, createAccount, getApiUrl } from '../support/accounts';
+import type { Device } from '../support/Device';
+import { ScriptEditor } from '../support/editor';
+import { expect } from '../support/fixtures';
+import { HeadlessDevice, signIn } from './HeadlessDevice';
+
+export const TITLE = 'The Salt Year';
+
+export interface SharedScript {
+  account: Account;
+  scriptId: string;
+  /** The device that uploaded the script. */
+  author: HeadlessDevice;
+}
+
+export async function launchHeadlessDevice(
+  account: Account,
+): Promise<HeadlessDevice> {
+  return new HeadlessDevice(await signIn(account, getApiUrl())).launch();
+}
+
+/** Creates a Pro account that has one script on the server. */
+export async function uploadScript(text: string): Promise<SharedScript> {
+  const account = await createAccount({ tier: 'pro' });
+  const author = await launchHeadlessDevice(account);
+  const { id } = author.storage.createScript({ title: TITLE, text });
+  expect(await author.sync()).toBe('synced');
+  return { account, scriptId: id, author };
+}
+
+export function getScriptRow({ page }: Device, title = TITLE): Locator {
+  return page
+    .getByTestId('script-row')
+    .filter({ has: page.getByText(title, { exact: true }) });
+}
+
+export async function openScript(
+  device: Device,
+  title = TITLE,
+): Promise<ScriptEditor> {
+  await getScriptRow(device, title).getByTestId('script-title').click();
+  const editor = new ScriptEditor(device.page);
+  await expect(editor.content).toBeVisible();
+  return editor;
+}
+
+export async function replaceText(
+  editor: ScriptEditor,
+  oldText: string,
+  newText: string,
+): Promise<void> {
+  const from = (await editor.getText()).indexOf(oldText);
+  await editor.select(from, from + oldText.length);
+  await editor.paste(newText);
+  await editor.waitUntilSaved();
+}
+
+/** Leaves `device` in the editor of a script whose edits conflict. */
+export async function createConflict(
+  device: Device,
+  text: string,
+  edits: [oldText: string, mine: string, theirs: string][],
+): Promise<SharedScript & { editor: ScriptEditor }> {
+  const shared = await uploadScript(text);
+  await device.signIn(shared.account);
+  const editor = await openScript(device);
+  await device.goOffline();
+  for (const [oldText, mine, theirs] of edits) {
+    await replaceText(editor, oldText, mine);
+    await shared.author.replace(shared.scriptId, oldText, theirs);
+  }
+  await shared.author.sync();
+  await device.goOnline();
+  await expect(device.page.getByText('Saved locally · Conflict')).toBeVisible();
+  return { ...shared, editor };
+}
