@@ -19,6 +19,7 @@ export const HINDI_RULES: LanguageRules = {
       oo: 'ओ:4',
       e: 'ए ऐ:3 अ:3.5 एं:4.5',
       un$: 'ओं:2',
+      um: 'अम:1.5',
       oho: 'अहु:2',
       e$: 'एं:1.5 -:2',
       ee: 'ए:4',

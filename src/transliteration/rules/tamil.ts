@@ -44,6 +44,7 @@ export const TAMIL_RULES: LanguageRules = {
       ndr: 'ன்ற',
       ntr: 'ன்ற:0.5',
       p: 'ப ப்ப:2.5',
+      pd: 'ப்பட:1',
       pp: 'ப:4',
       ph: 'ப:1.5 ஃப:1.5',
       f: 'ஃப:0.5 ப:1',

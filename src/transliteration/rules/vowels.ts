@@ -44,6 +44,7 @@ export const DRAVIDIAN_VOWELS: RuleTable = {
   ea: 'ऎ:3.5',
   o: 'ऒ ओ:0.4',
   oo: 'ओ:1 ऒ:4',
+  eri: 'अरि:1.5',
   '^ye': 'ऎ:1 ए:1.2',
   '^yae': 'ए:1',
   '^yee': 'ए:1.5',
