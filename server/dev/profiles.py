@@ -3,12 +3,15 @@
 from datetime import timedelta
 
 from pydantic import NonNegativeInt
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sceneway.auth.models import Profile, Tier, get_current_date
 from sceneway.auth.passwords import hash_password
 from sceneway.auth.profiles import find_profile_by_email, get_or_create_profile
 from sceneway.auth.schemas import Email, Password
+from sceneway.billing.models import Subscription
+from sceneway.billing.subscriptions import end_subscription
 from sceneway.clock import get_current_time
 from sceneway.schemas import ApiModel
 
@@ -31,6 +34,13 @@ TEST_LOGINS = [
 ]
 
 
+def lapse_profile(session: Session, profile: Profile) -> None:
+    subscriptions = select(Subscription).where(Subscription.profile_id == profile.id)
+    for subscription in session.scalars(subscriptions).all():
+        end_subscription(session, subscription)
+    profile.pro_until = get_current_time()
+
+
 def upsert_profile(session: Session, update: ProfileUpdate) -> Profile:
     profile, _ = get_or_create_profile(session, update.email)
     profile.is_email_verified = True
@@ -39,7 +49,7 @@ def upsert_profile(session: Session, update: ProfileUpdate) -> Profile:
     if update.tier == "pro":
         profile.pro_until = get_current_time() + timedelta(days=365)
     if update.tier == "free" and profile.tier == "pro":
-        profile.pro_until = get_current_time()
+        lapse_profile(session, profile)
     if update.welcome_credits is not None:
         profile.welcome_credits = update.welcome_credits
     if update.ai_used_today is not None:

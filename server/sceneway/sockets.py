@@ -8,7 +8,7 @@ from sceneway.config import Settings
 
 
 def create_socketio(app: Flask, settings: Settings, *, use_message_queue: bool) -> SocketIO:
-    return SocketIO(
+    return SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent" if is_gevent_active() else "threading",
         message_queue=settings.redis_url if use_message_queue else None,

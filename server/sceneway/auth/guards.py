@@ -10,7 +10,7 @@ from flask import g, request
 from sceneway.auth.models import DeviceSession, Profile
 from sceneway.auth.tokens import authenticate_access_token, create_token_error
 from sceneway.database import get_session
-from sceneway.errors import ApiError
+from sceneway.errors import ApiError, render_api_error
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -36,9 +36,12 @@ def get_current_profile() -> Profile:
     return get_current_device_session().profile
 
 
-@bearer_auth.verify_token
 def verify_bearer_token(_token: str) -> Profile:
     return get_current_profile()
+
+
+bearer_auth.verify_token(verify_bearer_token)
+bearer_auth.error_processor(lambda _error: render_api_error(create_token_error("access")))
 
 
 def require_profile(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:

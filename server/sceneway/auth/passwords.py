@@ -1,6 +1,6 @@
 import unicodedata
 
-from passlib.hash import argon2
+from passlib.context import CryptContext
 
 from sceneway.concurrency import run_blocking
 from sceneway.errors import ApiError
@@ -8,7 +8,9 @@ from sceneway.errors import ApiError
 MIN_PASSWORD_LENGTH = 8
 
 # OWASP's recommended Argon2id parameters: 19 MiB, 2 iterations, 1 lane.
-HASHER = argon2.using(memory_cost=19 * 1024, rounds=2, parallelism=1)
+HASHER = CryptContext(
+    ["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
 
 
 def normalize_password(password: str) -> str:
