@@ -59,7 +59,7 @@ export const SPELLING_GUIDE: Record<LanguageCode, readonly SpellingTip[]> = {
       topic: 'longVowels',
       examples: [
         ['pani', 'పని'],
-        ['paata', 'పాట'],
+        ['paalu', 'పాలు'],
       ],
     },
     {

@@ -5,9 +5,8 @@ import type {
 } from '../../../phonetic/protocol';
 import type { ExtensionChannel } from '../../protocol';
 import { commitComposition } from '../composition';
-import { needsReplacement } from './committedWords';
 import { phoneticField, receiveMessage } from './phoneticField';
-import { replaceWord } from './replaceWord';
+import { findReplaceableWord, replaceWord } from './replaceWord';
 
 export type PhoneticChannel = ExtensionChannel<
   PhoneticHostMessage,
@@ -43,7 +42,7 @@ export class PhoneticPlugin implements PluginValue {
     if (activeWord && activeWord.latin.toLowerCase() !== lookup?.latin) {
       this.requestCandidates(activeWord.latin);
     }
-    if (committedWords.some(word => needsReplacement(word, state))) {
+    if (findReplaceableWord(state)) {
       // A view cannot be updated from inside its own update.
       queueMicrotask(() => this.applyNextReplacement());
     }
@@ -59,14 +58,8 @@ export class PhoneticPlugin implements PluginValue {
 
   private applyNextReplacement(): void {
     const { view } = this;
-    const word = view.state
-      .field(phoneticField)
-      .committedWords.find(
-        candidate =>
-          candidate.replacement !== null &&
-          needsReplacement(candidate, view.state),
-      );
-    if (!word?.replacement) {
+    const word = findReplaceableWord(view.state);
+    if (!word) {
       return;
     }
     const { doc, selection } = view.state;
@@ -77,7 +70,7 @@ export class PhoneticPlugin implements PluginValue {
       return;
     }
     if (view.state.doc === doc) {
-      view.dispatch(replaceWord(view.state, word, word.replacement));
+      view.dispatch(replaceWord(view.state, word));
     }
   }
 }

@@ -20,7 +20,9 @@ const MAX_TOKEN_LENGTH = 200;
 // screenplay convention needs in English.
 const SCENE_PREFIX = /^(?:int|ext|est|int\.?\/ext|i\/e)$/i;
 const TIME_OF_DAY =
-  / - (?:DAY|NIGHT|CONTINUOUS|LATER|MORNING|EVENING|DAWN|DUSK|AFTERNOON)$/;
+  / - (?:DAY|NIGHT|CONTINUOUS|LATER|MORNING|EVENING|DAWN|DUSK|AFTERNOON)$/i;
+const TITLE_KEY =
+  /^(?:title|credit|authors?|source|draft(?: date)?|contact|copyright|notes)$/i;
 const TRANSITION = /^(?:CUT|FADE|DISSOLVE|SMASH|MATCH)(?: [A-Z]+)*$/;
 const OPEN_PARENTHESIS = /\([^)]*$/;
 const OPEN_PARENTHETICAL = /^\s*\([^)]*$/;
@@ -57,7 +59,7 @@ function isInScope(
     case 'character':
       return !OPEN_PARENTHESIS.test(lineStart);
     default:
-      return ![SCENE_PREFIX, TIME_OF_DAY, TRANSITION].some(pattern =>
+      return ![SCENE_PREFIX, TIME_OF_DAY, TRANSITION, TITLE_KEY].some(pattern =>
         pattern.test(lineStart.replace(/^\./, '')),
       );
   }

@@ -1,10 +1,28 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import { getLineLayout, type FountainLine } from '../../../fountain';
+import type { TextRange } from '../../protocol';
 import { caretLineField } from '../caretElement';
 import { looksLikeCue, parsesAsCue } from '../cues';
 import { fountainField, getCaretLine } from '../fountainState';
-import type { TextRange } from '../../protocol';
+import { needsReplacement, type CommittedWord } from './committedWords';
+import { phoneticField } from './phoneticField';
 import { REPLACE_EVENT } from './trackTyping';
+
+export interface ReplaceableWord extends TextRange {
+  replacement: string;
+}
+
+/** Returns the first committed word whose replacement is known and not applied. */
+export function findReplaceableWord(
+  state: EditorState,
+): ReplaceableWord | undefined {
+  return state
+    .field(phoneticField)
+    .committedWords.find(
+      (word): word is CommittedWord & ReplaceableWord =>
+        word.replacement !== null && needsReplacement(word, state),
+    );
+}
 
 /** Whether `line` is a cue by its capitals alone, with or without dialogue yet. */
 function isUnmarkedCue(state: EditorState, line: FountainLine): boolean {
@@ -21,11 +39,10 @@ function isUnmarkedCue(state: EditorState, line: FountainLine): boolean {
   );
 }
 
-/** Replaces `range`, and adds the `@` that a cue in a caseless script needs. */
+/** Replaces the word, and adds the `@` that a cue in a caseless script needs. */
 export function replaceWord(
   state: EditorState,
-  { from, to }: TextRange,
-  insert: string,
+  { from, to, replacement: insert }: ReplaceableWord,
 ): TransactionSpec {
   const line = state.field(fountainField).getLineAt(from);
   const newText =
