@@ -28,6 +28,8 @@ type PageMatcher = (page: PageSummary) => readonly PageSummary[] | null;
  * kept together, the start of the page before.
  */
 const AFFECTED_PAGE_COUNT = 2;
+/** Half a frame: the writer may be typing. */
+const SLICE_DURATION_MS = 8;
 
 async function summarizePages(
   document: FountainDocument,
@@ -41,7 +43,7 @@ async function summarizePages(
     document,
     paperSize,
     fonts,
-    slicer: new TaskSlicer({ signal }),
+    slicer: new TaskSlicer({ signal }, SLICE_DURATION_MS),
     resumePoint: resumePage && {
       sourceOffset: resumePage.offset,
       previousSpeaker: resumePage.previousSpeaker,
@@ -69,7 +71,7 @@ export async function createPagination(
   text: Text,
   context: PaginationContext,
 ): Promise<Pagination> {
-  const slicer = new TaskSlicer({ signal: context.signal });
+  const slicer = new TaskSlicer({ signal: context.signal }, SLICE_DURATION_MS);
   const document = await parseInSlices(text, slicer);
   return { document, pages: await summarizePages(document, context) };
 }

@@ -42,6 +42,21 @@ function findChunkEnd(document: FountainDocument, firstLine: number): number {
   return document.lineCount;
 }
 
+/** Fills the library's cache. A few lines of new words can outlast a slice. */
+async function shapeWords(
+  text: string,
+  fonts: FontLibrary,
+  slicer: TaskSlicer,
+  completedFraction: number,
+): Promise<void> {
+  for (const word of text.split(' ')) {
+    fonts.shapeWord(word);
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop(completedFraction);
+    }
+  }
+}
+
 /**
  * Breaks a script into pages, in short slices. Resolves to the characters that
  * no bundled font has.
@@ -67,6 +82,7 @@ export async function paginate({
       for (const character of await fonts.loadFontsForText(text)) {
         missingCharacters.add(character);
       }
+      await shapeWords(text, fonts, slicer, firstLine / document.lineCount);
     }
     for (const block of builder.buildBlocks(elements)) {
       breaker.addBlock(block);

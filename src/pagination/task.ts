@@ -1,6 +1,7 @@
 import type { TaskOptions } from './types';
 
-const SLICE_DURATION_MS = 12;
+/** For a task that the user waits for. Each pause can last a frame. */
+const DEFAULT_SLICE_DURATION_MS = 50;
 
 export class TaskCancelledError extends Error {
   constructor() {
@@ -13,12 +14,15 @@ export class TaskCancelledError extends Error {
 export class TaskSlicer {
   private sliceStartTime = Date.now();
 
-  constructor(private readonly options: TaskOptions = {}) {
+  constructor(
+    private readonly options: TaskOptions = {},
+    private readonly sliceDurationMs: number = DEFAULT_SLICE_DURATION_MS,
+  ) {
     this.throwIfCancelled();
   }
 
   isSliceOver(): boolean {
-    return Date.now() - this.sliceStartTime >= SLICE_DURATION_MS;
+    return Date.now() - this.sliceStartTime >= this.sliceDurationMs;
   }
 
   /** Reports progress, lets pending events run, and starts the next slice. */

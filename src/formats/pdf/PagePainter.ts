@@ -61,7 +61,7 @@ export class PagePainter {
   }
 
   private paintRun(run: DirectedRun): void {
-    const { text, isRightToLeft } = run;
+    const { text, isRightToLeft = false } = run;
     if (!isRightToLeft && isCourierText(text)) {
       this.showMonospacedText(this.applyFont(COURIER, run), text);
       return;

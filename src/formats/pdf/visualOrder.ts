@@ -6,7 +6,7 @@ import type { PageLine } from '../../pagination/types';
 
 /** Text of one style and one direction, in logical order. */
 export interface DirectedRun extends TextRun {
-  isRightToLeft: boolean;
+  isRightToLeft?: boolean;
 }
 
 function mirrorBrackets(text: string, bidi: Bidi): string {
@@ -17,10 +17,13 @@ function mirrorBrackets(text: string, bidi: Bidi): string {
 }
 
 /** Orders a line's text from left to right, by the bidirectional algorithm. */
-export function getVisualRuns(line: PageLine, bidi: Bidi): DirectedRun[] {
+export function getVisualRuns(
+  line: PageLine,
+  bidi: Bidi,
+): readonly DirectedRun[] {
   const text = getRunsText(line.runs);
   if (line.direction === 'ltr' && !hasRightToLeftLetter(text)) {
-    return line.runs.map(run => ({ ...run, isRightToLeft: false }));
+    return line.runs;
   }
   const embedding = bidi.getEmbeddingLevels(text, line.direction);
   const { levels } = embedding;

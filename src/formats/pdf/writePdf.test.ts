@@ -1,11 +1,7 @@
 import { TaskCancelledError } from '../../pagination/task';
 import { layOut, testFonts } from '../../pagination/testing/layOut';
-import {
-  createPdf,
-  extractText,
-  extractWords,
-  runPoppler,
-} from './testing/readPdf';
+import { createPdf } from './testing/createPdf';
+import { extractText, extractWords, runPoppler } from './testing/poppler';
 import { writePdf } from './writePdf';
 
 async function locateWords(source) {

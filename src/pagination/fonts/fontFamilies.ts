@@ -121,9 +121,11 @@ export interface FontStyle {
 
 /** Only Courier has styled faces; the PDF writer synthesizes the others. */
 export function getFaceName(family: FontFamily, style?: FontStyle): string {
-  const suffix =
-    family === COURIER && style
-      ? (style.bold ? 'Bold' : '') + (style.italic ? 'Italic' : '')
-      : '';
-  return `${family.name}-${suffix || 'Regular'}`;
+  if (family !== COURIER || !style) {
+    return `${family.name}-Regular`;
+  }
+  if (style.bold) {
+    return style.italic ? 'CourierPrime-BoldItalic' : 'CourierPrime-Bold';
+  }
+  return style.italic ? 'CourierPrime-Italic' : 'CourierPrime-Regular';
 }

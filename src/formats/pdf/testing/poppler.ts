@@ -1,8 +1,5 @@
+/** Reads PDF files with Poppler's tools, which share no code with the writer. */
 import { execFileSync } from 'node:child_process';
-
-import { layOut, testFonts } from '../../../pagination/testing/layOut';
-import type { LayoutOptions } from '../../../pagination/types';
-import { writePdf } from '../writePdf';
 
 export interface PdfWord {
   text: string;
@@ -15,14 +12,7 @@ const WORD_ELEMENT =
   /<word xMin="(.*?)" yMin="(.*?)" xMax="(.*?)" yMax=".*?">(.*?)<\/word>/g;
 const DIRECTION_MARKS = /[\u202a-\u202e]/g;
 
-export async function createPdf(
-  source: string,
-  options?: Partial<LayoutOptions>,
-): Promise<Uint8Array> {
-  return writePdf(await layOut(source, options), testFonts);
-}
-
-/** Runs a Poppler tool, an independent reader, with `pdf` on its standard input. */
+/** Runs a Poppler tool with `pdf` on its standard input. */
 export function runPoppler(
   tool: string,
   pdf: Uint8Array,

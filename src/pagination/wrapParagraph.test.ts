@@ -1,0 +1,49 @@
+import { layOut, layOutTexts } from './testing/layOut';
+
+async function wrapAction(text) {
+  return (await layOutTexts(`!${text}`)).flat();
+}
+
+it('fits 61 characters on a line of action', async () => {
+  const line = `${'a'.repeat(59)} b`;
+
+  expect(await wrapAction(`${line} c`)).toEqual([line, 'c']);
+});
+
+it('lets a final hyphen exceed the width by one', async () => {
+  const line = `${'a'.repeat(58)} bb-`;
+
+  expect(await wrapAction(`${line}c`)).toEqual([line, 'c']);
+});
+
+it('breaks a word that is longer than a line', async () => {
+  expect(await wrapAction('a'.repeat(62))).toEqual(['a'.repeat(61), 'a']);
+});
+
+it('keeps the indentation of action', async () => {
+  expect(await layOutTexts('    Dust.')).toEqual([['    Dust.']]);
+});
+
+it('wraps Tamil by its measured width, on taller lines', async () => {
+  const { lines } = (await layOut('கொடுத்துவிட்டேன் '.repeat(12))).pages[0];
+
+  expect(lines).toHaveLength(3);
+  for (const line of lines) {
+    expect(line.width).toBeLessThanOrEqual(427);
+    expect(line.height).toBe(16);
+  }
+});
+
+it('starts no Chinese line with a full stop', async () => {
+  expect(await wrapAction(`${'信'.repeat(35)}。`)).toEqual([
+    '信'.repeat(34),
+    '信。',
+  ]);
+});
+
+it('keeps a leading Thai vowel with its consonant', async () => {
+  const lines = await wrapAction('ไปเมือง'.repeat(60));
+
+  expect(lines.length).toBeGreaterThan(2);
+  expect(lines.filter(line => /[เไ]$/.test(line))).toEqual([]);
+});
