@@ -164,7 +164,11 @@ export interface HostEnvelope {
 }
 
 export type EditorEvent =
-  'lengthLimitReached' | 'findRequested' | 'speechRequired' | 'sceneRequired';
+  | 'lengthLimitReached'
+  | 'findRequested'
+  | 'speechRequired'
+  | 'sceneRequired'
+  | 'headingStartInvalid';
 
 export type PageMessage =
   | { type: 'ready' }

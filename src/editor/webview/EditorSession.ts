@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
+import { PHONETIC_CHANNEL } from '../../phonetic/protocol';
 import { toText } from '../../storage/text/toText';
 import { NamedListeners } from '../NamedListeners';
 import type {
@@ -21,6 +22,7 @@ import { commitComposition } from './composition';
 import { HostLink } from './HostLink';
 import { createKeyboard } from './keyboard';
 import { setPageBreaks } from './pageBreaks';
+import { createPhoneticExtension } from './phonetic';
 import { dispatchIfPresent, runCommand } from './runCommand';
 import { createScriptState } from './scriptState';
 import { selectMatch, setSearchQuery } from './search';
@@ -118,6 +120,7 @@ export class EditorSession {
     return [
       createScriptState(maxLength),
       styling,
+      createPhoneticExtension(this.openChannel(PHONETIC_CHANNEL)),
       this.appearance.of(createAppearance(appearance)),
       createKeyboard({
         runCommand: command => this.runCommand(command),

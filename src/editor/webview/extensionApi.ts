@@ -14,9 +14,3 @@ export interface Suggestion {
  */
 export const suggestionSource =
   Facet.define<(state: EditorState) => readonly Suggestion[]>();
-
-/**
- * Functions that run before the Enter rules, and may edit the text. Enter is
- * applied to the resulting state.
- */
-export const beforeEnter = Facet.define<(view: EditorView) => void>();

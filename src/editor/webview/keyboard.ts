@@ -6,7 +6,6 @@ import { deleteBracketPair, typeBracket } from './commands/brackets';
 import { pressEnter } from './commands/enter';
 import { cycleElement } from './commands/setElement';
 import { commitComposition } from './composition';
-import { beforeEnter } from './extensionApi';
 import { dispatchIfPresent } from './runCommand';
 
 /** In the order of their shortcuts, Mod-1 to Mod-6. */
@@ -49,7 +48,6 @@ function bindKey(key: string, run: (view: EditorView) => void): KeyBinding {
 
 function runEnter(view: EditorView): void {
   commitComposition(view);
-  view.state.facet(beforeEnter).forEach(prepare => prepare(view));
   view.dispatch(pressEnter(view.state));
 }
 

@@ -1,7 +1,12 @@
 import { redo, undo } from '@codemirror/commands';
 import type { TransactionSpec } from '@codemirror/state';
 import type { EditorView } from '@codemirror/view';
-import type { EditorCommand, EditorEvent } from '../protocol';
+import type {
+  EditorCommand,
+  EditorEvent,
+  SwitchableElement,
+} from '../protocol';
+import { getCaretElement } from './caretElement';
 import { insertLineBreak } from './commands/enter';
 import { toggleMarkup } from './commands/markup';
 import { setElement } from './commands/setElement';
@@ -23,6 +28,23 @@ export function dispatchIfPresent(
   return spec !== null;
 }
 
+function switchElement(
+  view: EditorView,
+  element: SwitchableElement,
+  emit: (event: EditorEvent) => void,
+): void {
+  const transaction = view.state.update(setElement(view.state, element));
+  // Fountain cannot force a heading that starts with punctuation.
+  if (
+    element === 'sceneHeading' &&
+    getCaretElement(transaction.state) !== element
+  ) {
+    emit('headingStartInvalid');
+  } else {
+    view.dispatch(transaction);
+  }
+}
+
 /** Runs `command`, and reports through `emit` why it could not apply. */
 export function runCommand(
   view: EditorView,
@@ -32,7 +54,7 @@ export function runCommand(
   const { state } = view;
   switch (command.name) {
     case 'setElement':
-      return view.dispatch(setElement(state, command.element));
+      return switchElement(view, command.element, emit);
     case 'toggleMarkup':
       return view.dispatch(toggleMarkup(state, command.markup));
     case 'toggleDualDialogue':

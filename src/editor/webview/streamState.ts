@@ -37,6 +37,16 @@ function mapRange({ from, to }: TextRange, changes: ChangeSet): TextRange {
 
 function mapStream(stream: Stream, changes: ChangeSet): Stream {
   const { outer, body, target } = stream;
+  const mappedTarget =
+    target === null || changes.touchesRange(target.from, target.to)
+      ? null
+      : mapRange(target, changes);
+  if (!stream.hasText) {
+    // Until the first chunk, the stream starts after what the writer types.
+    const offset = changes.mapPos(body.to, 1);
+    const range = { from: offset, to: offset };
+    return { ...stream, outer: range, body: range, target: mappedTarget };
+  }
   const mappedOuter = mapRange(outer, changes);
   const mappedBody = mapRange(body, changes);
   return {
@@ -46,10 +56,7 @@ function mapStream(stream: Stream, changes: ChangeSet): Stream {
       to: Math.max(mappedOuter.to, mappedBody.to),
     },
     body: mappedBody,
-    target:
-      target === null || changes.touchesRange(target.from, target.to)
-        ? null
-        : mapRange(target, changes),
+    target: mappedTarget,
     isPaddingEdited:
       stream.isPaddingEdited ||
       changes.touchesRange(outer.from, body.from) !== false ||

@@ -6,11 +6,6 @@ export const editor = {
     saved: 'Saved locally',
     saving: 'Saving…',
     failed: 'Not saved · Trying again',
-    offline: 'Offline',
-    syncing: 'Syncing',
-    synced: 'Synced',
-    conflict: 'Conflict',
-    resolveConflict: 'Resolve the conflict',
   },
   header: {
     beats: 'Beats',
@@ -21,10 +16,11 @@ export const editor = {
     titlePage: 'Title page',
     statistics: 'Statistics',
     history: 'Version history',
-    renameCharacter: 'Rename a character',
+    renameCharacter: 'Rename character',
     renameScript: 'Rename script',
     plainText: 'Edit scene as plain text',
     plainTextDescription: 'Works best with a screen reader',
+    languages: 'Languages and keyboard',
     appearance: 'Appearance',
   },
   toolbar: {
@@ -91,6 +87,8 @@ export const editor = {
       'This script has reached its limit of 3 million characters, so that text wasn’t added. Continue in a new script.',
     speechRequired:
       'Put the cursor in the second of two speeches to set them side by side.',
+    headingStartInvalid:
+      'A scene heading has to start with a letter or a digit.',
     sceneRequired: 'Put the cursor in a scene to give it a number.',
   },
 } as const;

@@ -1,26 +1,55 @@
+import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/ui';
-import { space } from '../../theme';
+import { IconButton, Text } from '../../components/ui';
+import { useEditorState } from '../../editor/EditorContext';
+import type { PageMap } from '../../pages/PageMap';
+import { MIN_TOUCH_SIZE, space } from '../../theme';
 
 interface Props {
+  pageMap: PageMap | null;
+  onOpenNavigator(): void;
   onFind(): void;
 }
 
 /** The bar under the script while the keyboard is hidden. */
-export function BottomBar({ onFind }: Props): ReactElement {
+export function BottomBar({
+  pageMap,
+  onOpenNavigator,
+  onFind,
+}: Props): ReactElement {
   const { t } = useTranslation('editor');
+  const pageNumber = useEditorState(state =>
+    pageMap?.getPageNumber(state.scrollOffset),
+  );
+
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
+        <IconButton
+          icon={List}
+          label={t('bottomBar.scenes')}
+          onPress={onOpenNavigator}
+        />
         <IconButton
           icon={Search}
           label={t('bottomBar.find')}
           onPress={onFind}
         />
       </View>
+      {pageMap !== null && pageMap.pageCount > 0 && (
+        <Text
+          variant="footnote"
+          color="mutedText"
+          align="center"
+          style={styles.page}
+        >
+          {t('bottomBar.page', { pageNumber, pageCount: pageMap.pageCount })}
+        </Text>
+      )}
+      <View style={[styles.side, styles.end]} />
     </View>
   );
 }
@@ -32,5 +61,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm + 2,
   },
-  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row' },
+  page: { flexShrink: 1 },
+  end: { justifyContent: 'flex-end' },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+  },
 });

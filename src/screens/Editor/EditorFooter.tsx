@@ -9,6 +9,8 @@ import { MAX_CONTENT_WIDTH, useTheme } from '../../theme';
 import { BottomBar } from './BottomBar';
 import { FindBar } from './FindBar';
 import { KeyboardBar } from './KeyboardBar';
+import { SceneNavigator } from './navigator/SceneNavigator';
+import { usePageBreaks } from './usePageBreaks';
 
 interface Props {
   document: ScriptDocument;
@@ -23,6 +25,8 @@ export function EditorFooter({ document }: Props): ReactElement {
   const editor = useEditor();
   const isTyping = useEditorState(state => state.isFocused);
   const [isFinding, setIsFinding] = useState(false);
+  const [isNavigatorOpen, setIsNavigatorOpen] = useState(false);
+  const pageMap = usePageBreaks(document);
   const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
   const { scriptId } = document;
 
@@ -51,9 +55,18 @@ export function EditorFooter({ document }: Props): ReactElement {
           />
         )}
         {!isTyping && !isFinding && (
-          <BottomBar onFind={() => setIsFinding(true)} />
+          <BottomBar
+            pageMap={pageMap}
+            onOpenNavigator={() => setIsNavigatorOpen(true)}
+            onFind={() => setIsFinding(true)}
+          />
         )}
       </View>
+      <SceneNavigator
+        document={document}
+        isVisible={isNavigatorOpen}
+        onClose={() => setIsNavigatorOpen(false)}
+      />
     </View>
   );
 }

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Share from 'lucide-react-native/icons/share';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Text } from '../../components/ui';
+import { IconButton, Text } from '../../components/ui';
 import { useScript } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
-import { space, useTheme } from '../../theme';
+import { ConflictNotice } from '../../sync/ConflictNotice';
+import { useTheme } from '../../theme';
 import { ScriptMenu } from './ScriptMenu';
 import { StatusLine } from './StatusLine';
 
@@ -39,7 +39,7 @@ export function EditorHeader({ document }: Props): ReactElement | null {
           <Text role="heading" weight="700" numberOfLines={1}>
             {script.title}
           </Text>
-          <StatusLine syncState={script.syncState} />
+          <StatusLine scriptId={scriptId} />
         </View>
         <IconButton
           icon={LayoutDashboard}
@@ -53,16 +53,7 @@ export function EditorHeader({ document }: Props): ReactElement | null {
         />
         <ScriptMenu document={document} script={script} />
       </View>
-      {script.syncState === 'conflict' && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon={TriangleAlert}
-          label={t('status.resolveConflict')}
-          onPress={() => navigation.navigate('Conflict', { scriptId })}
-          style={styles.conflictButton}
-        />
-      )}
+      <ConflictNotice scriptId={scriptId} />
     </View>
   );
 }
@@ -76,5 +67,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   titleBlock: { flex: 1 },
-  conflictButton: { marginHorizontal: space.lg, marginBottom: space.sm },
 });

@@ -5,6 +5,7 @@ import { Screen } from '../../components/ui';
 import { EditorContext } from '../../editor/EditorContext';
 import { EditorSurface } from '../../editor/EditorSurface';
 import { useEditorHost } from '../../editor/useEditorHost';
+import { PhoneticBridge } from '../../phonetic/PhoneticBridge';
 import type { ScriptDocument } from '../../storage/types';
 import { useTheme } from '../../theme';
 import { EditorFooter } from './EditorFooter';
@@ -26,6 +27,7 @@ export function ScriptEditor({ document }: Props): ReactElement {
 
   return (
     <EditorContext value={host}>
+      <PhoneticBridge document={document} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Screen isScrollable={false}>
           <EditorHeader document={document} />

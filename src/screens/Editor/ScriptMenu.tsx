@@ -5,7 +5,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
+import Languages from 'lucide-react-native/icons/languages';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet, type MenuItem } from '../../components/ui';
@@ -13,8 +15,9 @@ import { useEditor } from '../../editor/EditorContext';
 import type { ScriptDocument, ScriptMetadata } from '../../storage/types';
 import { RenameScriptSheet } from '../Library/RenameScriptSheet';
 import { PlainTextSheet } from './PlainTextSheet';
+import { RenameCharacterSheet } from './rename/RenameCharacterSheet';
 
-type SheetName = 'menu' | 'renameScript' | 'plainText';
+type SheetName = 'menu' | 'renameCharacter' | 'renameScript' | 'plainText';
 
 interface Props {
   document: ScriptDocument;
@@ -47,6 +50,11 @@ export function ScriptMenu({ document, script }: Props): ReactElement {
       onPress: () => navigation.navigate('History', { scriptId }),
     },
     {
+      label: t('menu.renameCharacter'),
+      icon: UserPen,
+      onPress: () => setOpenSheet('renameCharacter'),
+    },
+    {
       label: t('menu.renameScript'),
       icon: Pencil,
       onPress: () => setOpenSheet('renameScript'),
@@ -55,6 +63,11 @@ export function ScriptMenu({ document, script }: Props): ReactElement {
       label: t('menu.appearance'),
       icon: ALargeSmall,
       onPress: () => navigation.navigate('Appearance'),
+    },
+    {
+      label: t('menu.languages'),
+      icon: Languages,
+      onPress: () => navigation.navigate('Languages'),
     },
     {
       label: t('menu.plainText'),
@@ -78,6 +91,11 @@ export function ScriptMenu({ document, script }: Props): ReactElement {
         title={script.title}
         items={items}
         isVisible={openSheet === 'menu'}
+        onClose={closeSheet}
+      />
+      <RenameCharacterSheet
+        document={document}
+        isVisible={openSheet === 'renameCharacter'}
         onClose={closeSheet}
       />
       <RenameScriptSheet

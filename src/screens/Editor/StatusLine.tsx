@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSaveState } from '../../storage/hooks';
-import type { SyncState } from '../../storage/types';
+import { useScriptSyncText } from '../../sync/hooks';
 import { space, useTheme } from '../../theme';
 
 const SAVE_ICONS = {
@@ -17,18 +16,16 @@ const SAVE_ICONS = {
 } as const;
 
 interface Props {
-  syncState: SyncState;
+  scriptId: string;
 }
 
-export function StatusLine({ syncState }: Props): ReactElement {
+export function StatusLine({ scriptId }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const { colors } = useTheme();
   const saveState = useSaveState();
-  const isOnline = useIsOnline();
+  const syncText = useScriptSyncText(scriptId);
   const { icon: SaveIcon, color } = SAVE_ICONS[saveState];
   const hasFailed = saveState === 'failed';
-  const connectionState =
-    isOnline || syncState === 'conflict' ? syncState : 'offline';
 
   return (
     <View style={styles.line}>
@@ -41,9 +38,7 @@ export function StatusLine({ syncState }: Props): ReactElement {
         style={styles.text}
       >
         {t(`status.${saveState}`)}
-        {!hasFailed &&
-          connectionState !== 'local' &&
-          ` · ${t(`status.${connectionState}`)}`}
+        {!hasFailed && syncText !== null && ` · ${syncText}`}
       </Text>
     </View>
   );

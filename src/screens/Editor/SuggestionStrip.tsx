@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip, IconButton } from '../../components/ui';
 import { useEditor, useEditorState } from '../../editor/EditorContext';
+import { PhoneticToggle } from '../../phonetic/PhoneticToggle';
 import { space } from '../../theme';
 
 interface Props {
@@ -23,6 +24,7 @@ export function SuggestionStrip({ areSuggestionsHidden }: Props): ReactElement {
 
   return (
     <View style={styles.strip}>
+      <PhoneticToggle />
       {hasSuggestions ? (
         <ScrollView
           horizontal
