@@ -76,7 +76,7 @@ export class ParagraphBuilder {
       this.addParagraphs(element);
       return;
     }
-    this.pendingNotes.push(...(element.notes ?? []));
+    element.notes?.forEach(note => this.pendingNotes.push(note));
   }
 
   finish(): Paragraph[] {

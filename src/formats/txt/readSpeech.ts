@@ -28,13 +28,15 @@ export function isUnfinishedSpeech(rows: readonly Row[]): boolean {
   return rows[rows.length - 1].text === MORE;
 }
 
-export function joinSpeeches(
-  unfinishedRows: readonly Row[],
+/** Replaces the `(MORE)` of `rows` with `continuedRows`, less their cue. */
+export function continueSpeech(
+  rows: Row[],
   continuedRows: readonly Row[],
-): Row[] {
-  return unfinishedRows
-    .slice(0, -1)
-    .concat(continuedRows.slice(countCueRows(continuedRows)));
+): void {
+  rows.pop();
+  continuedRows
+    .slice(countCueRows(continuedRows))
+    .forEach(row => rows.push(row));
 }
 
 function splitColumns({ indent, text }: Row): [Row, Row] {

@@ -20,9 +20,9 @@ import {
   TRANSITION_END,
 } from './layout';
 import {
+  continueSpeech,
   isSpeech,
   isUnfinishedSpeech,
-  joinSpeeches,
   readSpeech,
   readSpeechParts,
   splitDualDialogue,
@@ -99,7 +99,7 @@ function joinSplitSpeeches(blocks: readonly Block[]): Block[] {
   for (const block of blocks) {
     const previous: Block | undefined = joinedBlocks[joinedBlocks.length - 1];
     if (previous && isUnfinishedSpeech(previous.rows) && isSpeech(block.rows)) {
-      previous.rows = joinSpeeches(previous.rows, block.rows);
+      continueSpeech(previous.rows, block.rows);
     } else {
       joinedBlocks.push(block);
     }
