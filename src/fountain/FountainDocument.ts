@@ -2,6 +2,7 @@ import { Text, type ChangeDesc, type Line } from '@codemirror/state';
 import { ChunkedList } from './ChunkedList';
 import { BONEYARD_END, type LineSource } from './comments';
 import {
+  createLineSource,
   haveSameContinuation,
   INITIAL_LINE_STATE,
   isInsideLookahead,
@@ -32,11 +33,7 @@ export class FountainDocument {
     const text = typeof input === 'string' ? Text.of(splitLines(input)) : input;
     const lines = text.toJSON();
     const boneyardEndLines = findBoneyardEndLines(text, 1, text.lines);
-    const source: LineSource = {
-      lineCount: lines.length,
-      lastBoneyardEndLine: getLastLineNumber(boneyardEndLines),
-      getLineText: number => lines[number - 1],
-    };
+    const source = createLineSource(lines);
     const states: LineState[] = [];
     let state = INITIAL_LINE_STATE;
     for (let number = 1; number <= lines.length; number++) {
@@ -103,7 +100,7 @@ export class FountainDocument {
     ];
     const source: LineSource = {
       lineCount: text.lines,
-      lastBoneyardEndLine: getLastLineNumber(boneyardEndLines),
+      getLastBoneyardEndLine: () => getLastLineNumber(boneyardEndLines),
       getLineText: number => text.line(number).text,
     };
 
@@ -135,7 +132,7 @@ export class FountainDocument {
     // Adding or removing the last boneyard end decides whether the opening
     // delimiters after the remaining ends are text.
     const previousEnd = getLastLineNumber(this.boneyardEndLines);
-    const nextEnd = source.lastBoneyardEndLine;
+    const nextEnd = source.getLastBoneyardEndLine();
     const firstAffectedLine =
       previousEnd === nextEnd
         ? editedLine
@@ -166,7 +163,7 @@ export class FountainDocument {
 }
 
 export function splitLines(text: string): string[] {
-  return text.replace(/\r\n?/g, '\n').split('\n');
+  return text.split(text.includes('\r') ? /\r\n?|\n/ : '\n');
 }
 
 function getLastLineNumber(numbers: readonly number[]): number {

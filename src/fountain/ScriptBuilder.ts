@@ -3,6 +3,7 @@ import { createPlainRuns } from './formatRuns';
 import { getLineRuns } from './inline';
 import { getLineLayout, type LineLayout } from './lineLayout';
 import type {
+  CommentRange,
   ElementType,
   FountainLine,
   Script,
@@ -16,6 +17,10 @@ const MULTILINE_TYPES: readonly ElementType[] = [
   'lyric',
   'centered',
 ];
+
+function isUnclosed(comment: CommentRange): boolean {
+  return !comment.hasClosingDelimiter;
+}
 
 /** Reads a delimited part of `line` without its delimiters. */
 function readDelimited(
@@ -74,9 +79,7 @@ export class ScriptBuilder {
     const layout = getLineLayout(line);
     const elementLine = { from: line.from, runs: getLineRuns(line, layout) };
     const continuesLine = this.endsInComment;
-    this.endsInComment = line.comments.some(
-      comment => !comment.hasClosingDelimiter,
-    );
+    this.endsInComment = line.comments.some(isUnclosed);
     if (this.currentElement?.type === type && MULTILINE_TYPES.includes(type)) {
       const { lines } = this.currentElement;
       if (continuesLine && line.comments[0]?.hasOpeningDelimiter === false) {

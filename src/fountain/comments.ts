@@ -5,13 +5,14 @@ import type { CommentKind, CommentRange } from './types';
 export const BONEYARD_END = '*/';
 export const DELIMITER_LENGTH = 2;
 
+const OPENING_DELIMITER = /\[\[|\/\*/;
 const NOTE_END = ']]';
 const CLOSING_DELIMITERS = { note: NOTE_END, boneyard: BONEYARD_END };
 
 export interface LineSource {
   readonly lineCount: number;
-  /** The last line that contains a closing boneyard delimiter, or 0. */
-  readonly lastBoneyardEndLine: number;
+  /** Returns the last line that contains a closing boneyard delimiter, or 0. */
+  getLastBoneyardEndLine(): number;
   getLineText(number: number): string;
 }
 
@@ -52,11 +53,21 @@ export function scanComments(
   text: string,
   previous: CommentState,
 ): CommentState {
-  let hasUnclosedNote = previous.hasUnclosedNote && !endsNote(text);
-  if (!previous.openComment && !text.includes('[[') && !text.includes('/*')) {
-    return hasUnclosedNote ? { ...NO_COMMENTS, hasUnclosedNote } : NO_COMMENTS;
+  if (previous.openComment || OPENING_DELIMITER.test(text)) {
+    return findComments(source, number, text, previous);
   }
+  return previous.hasUnclosedNote && !endsNote(text)
+    ? { ...NO_COMMENTS, hasUnclosedNote: true }
+    : NO_COMMENTS;
+}
 
+function findComments(
+  source: LineSource,
+  number: number,
+  text: string,
+  previous: CommentState,
+): CommentState {
+  let hasUnclosedNote = previous.hasUnclosedNote && !endsNote(text);
   const comments: CommentRange[] = [];
   const openingPattern = /\\.|\[\[|\/\*/g;
   const lastBoneyardEnd = text.lastIndexOf(BONEYARD_END);
@@ -81,7 +92,10 @@ export function scanComments(
   while ((match = openingPattern.exec(text))) {
     const bodyFrom = match.index + DELIMITER_LENGTH;
     if (match[0] === '/*') {
-      if (lastBoneyardEnd >= bodyFrom || source.lastBoneyardEndLine > number) {
+      if (
+        lastBoneyardEnd >= bodyFrom ||
+        source.getLastBoneyardEndLine() > number
+      ) {
         addComment('boneyard', match.index, bodyFrom);
       }
     } else if (match[0] === '[[' && !hasUnclosedNote) {

@@ -4,19 +4,6 @@ import type { FountainLine, TextRange } from './types';
 
 const SCENE_NUMBER = /#[\p{L}\p{M}\p{N}.-]+#$/u;
 
-const FORCING_MARKS: Partial<Record<FountainLine['type'], RegExp>> = {
-  sceneHeading: /^\./,
-  action: /^!/,
-  character: /^@/,
-  transition: /^>/,
-  centered: /^>/,
-  lyric: /^~/,
-  synopsis: /^=/,
-  section: /^#+/,
-  pageBreak: /^=+/,
-  titleKey: /^[^:]*:/,
-};
-
 /** The parts of a line. Offsets are relative to the line. */
 export interface LineLayout {
   /** The forcing mark, a section's `#` marks, or a title key with its colon. */
@@ -25,6 +12,31 @@ export interface LineLayout {
   readonly content: TextRange;
   /** A heading's `#12#`, a dual cue's `^`, or the `<` of centred text. */
   readonly suffix: TextRange | null;
+}
+
+function getPrefixLength(type: FountainLine['type'], text: string): number {
+  switch (type) {
+    case 'sceneHeading':
+      return text[0] === '.' ? 1 : 0;
+    case 'action':
+      return text[0] === '!' ? 1 : 0;
+    case 'character':
+      return text[0] === '@' ? 1 : 0;
+    case 'transition':
+      return text[0] === '>' ? 1 : 0;
+    case 'centered':
+    case 'lyric':
+    case 'synopsis':
+      return 1;
+    case 'section':
+      return text.search(/[^#]|$/);
+    case 'pageBreak':
+      return text.length;
+    case 'titleKey':
+      return text.indexOf(':') + 1;
+    default:
+      return 0;
+  }
 }
 
 function getSuffixLength(type: FountainLine['type'], text: string): number {
@@ -43,24 +55,29 @@ function getSuffixLength(type: FountainLine['type'], text: string): number {
 }
 
 export function getLineLayout(line: FountainLine): LineLayout {
-  const text = maskComments(line.text, line.comments).trimEnd();
+  const { type, comments } = line;
+  const text =
+    comments.length > 0
+      ? maskComments(line.text, comments)
+      : line.text.trimEnd();
   const trimmed = text.trimStart();
   const start = text.length - trimmed.length;
-  const prefixLength = FORCING_MARKS[line.type]?.exec(trimmed)?.[0].length ?? 0;
-  const suffixLength = getSuffixLength(line.type, trimmed);
-  const prefixEnd = start + prefixLength;
-  const suffixStart = text.length - suffixLength;
+  const prefixEnd = start + getPrefixLength(type, trimmed);
+  const suffixStart = text.length - getSuffixLength(type, trimmed);
+  if (prefixEnd === start && suffixStart === text.length) {
+    const keepsIndentation =
+      type === 'action' && (comments.length === 0 || comments[0].from > start);
+    const content = { from: keepsIndentation ? 0 : start, to: text.length };
+    return { prefix: null, content, suffix: null };
+  }
 
   const body = text.slice(prefixEnd, suffixStart).trimEnd();
   const to = prefixEnd + body.length;
-  let from = to - body.trimStart().length;
-  if (line.type === 'action') {
-    const startsWithComment = line.comments[0]?.from < start;
-    from = prefixLength > 0 || startsWithComment ? prefixEnd : 0;
-  }
+  const from = type === 'action' ? prefixEnd : to - body.trimStart().length;
   return {
-    prefix: prefixLength > 0 ? { from: start, to: prefixEnd } : null,
+    prefix: prefixEnd > start ? { from: start, to: prefixEnd } : null,
     content: { from, to },
-    suffix: suffixLength > 0 ? { from: suffixStart, to: text.length } : null,
+    suffix:
+      suffixStart < text.length ? { from: suffixStart, to: text.length } : null,
   };
 }

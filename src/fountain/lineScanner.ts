@@ -1,4 +1,5 @@
 import {
+  BONEYARD_END,
   maskComments,
   NO_COMMENTS,
   scanComments,
@@ -20,6 +21,25 @@ export const INITIAL_LINE_STATE: LineState = {
   nextContext: 'start',
   commentState: NO_COMMENTS,
 };
+
+/** Nearly half of a script's lines are empty, so they share one state. */
+const EMPTY_LINE_STATE: LineState = {
+  ...INITIAL_LINE_STATE,
+  nextContext: 'boundary',
+};
+
+export function createLineSource(lines: readonly string[]): LineSource {
+  let lastBoneyardEndLine: number | undefined;
+  return {
+    lineCount: lines.length,
+    getLineText: number => lines[number - 1],
+    getLastBoneyardEndLine() {
+      lastBoneyardEndLine ??=
+        lines.map(text => text.includes(BONEYARD_END)).lastIndexOf(true) + 1;
+      return lastBoneyardEndLine;
+    },
+  };
+}
 
 /**
  * Reports whether the first line after `number` that is not a comment has text.
@@ -54,6 +74,13 @@ export function scanLine(
   previous: LineState,
 ): LineState {
   const text = source.getLineText(number);
+  if (
+    text === '' &&
+    previous.nextContext !== 'start' &&
+    !previous.commentState.openComment
+  ) {
+    return EMPTY_LINE_STATE;
+  }
   const commentState = scanComments(
     source,
     number,
@@ -61,7 +88,7 @@ export function scanLine(
     previous.commentState,
   );
   const { comments } = commentState;
-  const visibleText = maskComments(text, comments);
+  const visibleText = comments.length > 0 ? maskComments(text, comments) : text;
   const type =
     comments.length > 0 && visibleText === ''
       ? comments[0].kind

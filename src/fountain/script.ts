@@ -1,6 +1,7 @@
 import type { Text } from '@codemirror/state';
-import { FountainDocument } from './FountainDocument';
+import { splitLines, type FountainDocument } from './FountainDocument';
 import { getRunsText } from './inline';
+import { createLineSource, INITIAL_LINE_STATE, scanLine } from './lineScanner';
 import { ScriptBuilder } from './ScriptBuilder';
 import type { ElementLine, Script } from './types';
 
@@ -18,8 +19,23 @@ export function readScript(
   return builder.script;
 }
 
-export function parseScript(source: Text | string): Script {
-  return readScript(FountainDocument.parse(source));
+/** Equals `readScript` of the whole document, in one pass that keeps no line states. */
+export function parseScript(input: Text | string): Script {
+  const lines = typeof input === 'string' ? splitLines(input) : input.toJSON();
+  const source = createLineSource(lines);
+  const builder = new ScriptBuilder();
+  let state = INITIAL_LINE_STATE;
+  let from = 0;
+  for (let number = 1; number <= lines.length; number++) {
+    const text = lines[number - 1];
+    const to = from + text.length;
+    state = scanLine(source, number, state);
+    const { type, nextContext } = state;
+    const { comments } = state.commentState;
+    builder.addLine({ number, from, to, text, type, nextContext, comments });
+    from = to + 1;
+  }
+  return builder.script;
 }
 
 /** Returns the unstyled text of an element or a title page field. */

@@ -66,6 +66,10 @@ function inferType(text: string, isBeforeText: () => boolean): LineType {
   if (SCENE_PREFIX.test(content)) {
     return 'sceneHeading';
   }
+  // Nearly all action is told apart by its second letter.
+  if (content[1] >= 'a' && content[1] <= 'z') {
+    return 'action';
+  }
   const extensionIndex = content.indexOf('(');
   const name = extensionIndex < 0 ? content : content.slice(0, extensionIndex);
   if (!isUpperCase(name)) {
