@@ -38,16 +38,22 @@ function seedLibrary({ storage, setAge }: SeedContext): void {
 
 async function seedHistory({ storage, setAge }: SeedContext): Promise<void> {
   setAge(9 * DAY);
-  const { id } = storage.createScript({ title: TITLE, text: sampleScript });
+  const { id } = storage.createScript({
+    title: TITLE,
+    text: sampleScript.fountain,
+  });
   await storage.takeSnapshot(id, 'named', 'First draft');
   setAge(DAY);
   await storage.takeSnapshot(id, 'beforeMerge');
   setAge(20 * MINUTE);
-  const changes = [...sampleScript.matchAll(/ the /g)]
+  const changes = [...sampleScript.fountain.matchAll(/ the /g)]
     .filter((_, index) => index % 4 === 1)
     .map(({ index }) => ({ from: index, to: index + 4, insert: ' another' }));
   await storage.withDocument(id, document =>
-    document.applyChanges(ChangeSet.of(changes, sampleScript.length), 'editor'),
+    document.applyChanges(
+      ChangeSet.of(changes, sampleScript.fountain.length),
+      'editor',
+    ),
   );
 }
 

@@ -28,7 +28,7 @@ export class SaveScheduler {
   /** Schedules a save that the status line does not announce. */
   scheduleSave(): void {
     if (this.saveTimer === undefined && !this.isDisposed) {
-      this.saveTimer = setTimeout(() => this.startSave(), SAVE_DELAY_MS);
+      this.saveTimer = setTimeout(() => this.trySave(), SAVE_DELAY_MS);
     }
   }
 
@@ -42,13 +42,15 @@ export class SaveScheduler {
   }
 
   /** Saves now, and reports a failure instead of rejecting. */
-  startSave(): void {
-    this.flush().catch(this.onError);
+  async trySave(): Promise<void> {
+    if (!this.isDisposed) {
+      await this.flush().catch(this.onError);
+    }
   }
 
   async flush(): Promise<void> {
     if (this.isDisposed) {
-      return;
+      throw new Error('Cannot save after the storage was disposed');
     }
     try {
       await this.commit(() => {
@@ -71,7 +73,7 @@ export class SaveScheduler {
 
   private scheduleRetry(): void {
     if (this.retryTimer === undefined && !this.isDisposed) {
-      this.retryTimer = setTimeout(() => this.startSave(), RETRY_DELAY_MS);
+      this.retryTimer = setTimeout(() => this.trySave(), RETRY_DELAY_MS);
     }
   }
 

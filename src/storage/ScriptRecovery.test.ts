@@ -99,7 +99,9 @@ describe('damaged text', () => {
     const contents = [...device.blobs.values()].map(bytes =>
       Buffer.from(bytes).toString(),
     );
-    expect(contents).toContainEqual(expect.stringContaining('unreadable bytes'));
+    expect(contents).toContainEqual(
+      expect.stringContaining('unreadable bytes'),
+    );
   });
 
   test('nothing is replaced when that copy fails', async () => {

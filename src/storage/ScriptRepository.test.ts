@@ -81,6 +81,17 @@ describe('documents', () => {
     expect(storage.getScript(id)?.updatedAt).toBe(Date.now());
   });
 
+  test('createScript never replaces a stored text', async () => {
+    const { storage, id } = await device.launchWithScript('One.');
+    expect(() => storage.createScript({ id, title: 'New' })).toThrow('exists');
+  });
+
+  test('flush rejects once nothing can be saved', async () => {
+    const { storage } = await device.launchWithScript();
+    storage.dispose();
+    await expect(storage.flush()).rejects.toThrow('disposed');
+  });
+
   test('an unknown id is refused', async () => {
     const storage = await device.launch();
     await expect(storage.readText('id')).rejects.toThrow(ScriptNotFoundError);

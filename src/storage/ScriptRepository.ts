@@ -81,7 +81,7 @@ export class ScriptRepository implements ScriptStorage {
   ): ScriptMetadata {
     const { catalog, now, onError, records } = this.core;
     assertScriptLength(text.length);
-    if (catalog.getScript(id)) {
+    if (records.listKeys(getScriptKeys(id).textPrefix).length > 0) {
       throw new Error(`A script with id ${id} already exists`);
     }
     const script: ScriptMetadata = {
@@ -183,7 +183,7 @@ export class ScriptRepository implements ScriptStorage {
       document,
       release: () => {
         release();
-        this.core.saves.startSave();
+        void this.core.saves.trySave();
         void this.snapshots.snapshotChangedScripts([scriptId]);
       },
     };
@@ -240,7 +240,7 @@ export class ScriptRepository implements ScriptStorage {
 
   /** Saves and snapshots before the app may be killed. Never rejects. */
   async suspend(): Promise<void> {
-    await this.flush().catch(this.core.onError);
+    await this.core.saves.trySave();
     await this.snapshots.snapshotChangedScripts();
   }
 

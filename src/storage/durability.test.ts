@@ -121,7 +121,9 @@ test.each([0, 1, 2, 3, 4])(
     storage.deleteScript(id);
     await storage.suspend();
     device.remainingWriteCount = writeCount;
-    await Promise.allSettled([storage.purgeScript(id).then(() => storage.flush())]);
+    await Promise.allSettled([
+      storage.purgeScript(id).then(() => storage.flush()),
+    ]);
 
     expect((await device.launch()).getScript(id)?.deletedAt).not.toBeNull();
   },

@@ -11,15 +11,18 @@ function applyDifference(oldLines: string[], newLines: string[]): string[] {
 test.each([
   { name: 'few', line: fc.constantFrom('', 'a', 'b', 'மழை'), maxLength: 8 },
   { name: 'many', line: fc.nat(400).map(String), maxLength: 600 },
-])('$name differences turn the old text into the new', ({ line, maxLength }) => {
-  const lines = fc.array(line, { minLength: 1, maxLength, size: 'max' });
-  fc.assert(
-    fc.property(lines, lines, (oldLines, newLines) => {
-      expect(applyDifference(oldLines, newLines)).toEqual(newLines);
-    }),
-    { seed: 4126, numRuns: maxLength > 100 ? 30 : 2000 },
-  );
-});
+])(
+  '$name differences turn the old text into the new',
+  ({ line, maxLength }) => {
+    const lines = fc.array(line, { minLength: 1, maxLength, size: 'max' });
+    fc.assert(
+      fc.property(lines, lines, (oldLines, newLines) => {
+        expect(applyDifference(oldLines, newLines)).toEqual(newLines);
+      }),
+      { seed: 4126, numRuns: maxLength > 100 ? 30 : 2000 },
+    );
+  },
+);
 
 test('a replaced line is one hunk', () => {
   expect(diffLines(['a', 'b', 'c'], ['a', 'x', 'c'])).toEqual([

@@ -50,6 +50,9 @@ export class VersionHistory {
   ): Promise<ScriptMetadata> {
     const copy = this.storage.createScript({ title, text });
     await this.core.attachments.restoreValues(copy.id, attachments);
+    if (Object.values(attachments).some(value => value !== undefined)) {
+      this.storage.markEdited(copy.id);
+    }
     return copy;
   }
 }
