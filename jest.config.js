@@ -6,6 +6,7 @@ const esModulePackages = [
   '@shopify/flash-list',
   'brotli',
   'dfa',
+  'eventsource-parser',
   'fontkit',
   'linebreak',
   'pdfkit',
