@@ -11,6 +11,7 @@ import {
 } from './sync/scenarios';
 
 const TEXT = 'INT. BOATHOUSE - DAY\n\nANU\nWe sail on Monday.\n\nRain starts.';
+const NEW_TITLE = 'Untitled';
 const COPY_TITLE = `${TITLE} (conflict copy)`;
 
 test('acceptance 2: an offline edit syncs on reconnect and reaches device B', async ({
@@ -21,16 +22,17 @@ test('acceptance 2: an offline edit syncs on reconnect and reaches device B', as
   const deviceB = await createDevice();
   await device.signIn(account);
   await deviceB.signIn(account);
-  const editor = await createScript(device, { title: TITLE, text: TEXT });
-  const editorB = await openScript(deviceB);
+  const editor = await createScript(device, TEXT);
+  const editorB = await openScript(deviceB, NEW_TITLE);
+  await editorB.expectText(TEXT);
   await device.goOffline();
   await replaceText(editor, 'Monday', 'Friday');
   await device.tapButton('Back');
-  await expect(getScriptRow(device)).toContainText('Local');
+  await expect(getScriptRow(device, NEW_TITLE)).toContainText('Local');
 
   await device.goOnline();
 
-  await expect(getScriptRow(device)).toContainText('Synced');
+  await expect(getScriptRow(device, NEW_TITLE)).toContainText('Synced');
   await editorB.expectText(TEXT.replace('Monday', 'Friday'));
 });
 
@@ -132,17 +134,17 @@ test('a free profile sends nothing, and upgrading uploads its scripts', async ({
   });
   const account = await createAccount();
   await device.signIn(account);
-  const editor = await createScript(device, { title: TITLE, text: TEXT });
+  const editor = await createScript(device, TEXT);
   await editor.waitUntilSaved();
   await device.tapButton('Back');
   await device.setAppState('background');
-  await expect(getScriptRow(device)).toContainText('Local');
+  await expect(getScriptRow(device, NEW_TITLE)).toContainText('Local');
   expect(syncUrls).toEqual([]);
 
   await updateProfile(account, { tier: 'pro' });
   await device.setAppState('active');
 
-  await expect(getScriptRow(device)).toContainText('Synced');
+  await expect(getScriptRow(device, NEW_TITLE)).toContainText('Synced');
   const otherDevice = await launchHeadlessDevice(account);
   await otherDevice.sync();
   expect(await otherDevice.readLibrary()).toMatchObject([{ text: TEXT }]);

@@ -21,10 +21,21 @@ export interface Login {
   tokens: Tokens;
 }
 
+/**
+ * Uses a new connection, because reusing one that the server is just closing
+ * would add a fault that the test did not ask for.
+ */
+export async function sendRequest(request: Request): Promise<Response> {
+  request.headers.set('Connection', 'close');
+  const response = await fetch(request);
+  return new Response(await response.arrayBuffer(), response);
+}
+
 export async function signIn(account: Account, apiUrl: string): Promise<Login> {
   const { http } = createApiClient({
     baseUrl: apiUrl,
     tokenStore: { getTokens: () => null, setTokens: () => undefined },
+    fetch: sendRequest,
   });
   const tokens = await unwrap(http.POST('/auth/signin', { body: account }));
   return { apiUrl, tokens };
@@ -38,7 +49,7 @@ export class HeadlessDevice {
   engine!: SyncEngine;
   api!: ApiClient;
   /** Replace this to observe, delay or drop requests. */
-  transport: Transport = request => fetch(request);
+  transport: Transport = sendRequest;
   /** The app is killed when this many more storage writes have happened. */
   remainingWriteCount = Infinity;
   clockOffsetMs = 0;
@@ -143,6 +154,18 @@ export class HeadlessDevice {
     const { status } = engine.store.getState();
     engine.setOnline(false);
     return status;
+  }
+
+  /** Runs `intercept` for the next push only. */
+  interceptNextPush(intercept: Transport): void {
+    const { transport } = this;
+    this.transport = request => {
+      if (request.method !== 'POST') {
+        return transport(request);
+      }
+      this.transport = transport;
+      return intercept(request);
+    };
   }
 
   /** Replaces `from..to` and saves. */

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createRandom } from '../../dev/generateScript';
 import { NetworkError } from '../../src/api/errors';
-import { HeadlessDevice, KilledError, type Login } from './HeadlessDevice';
+import {
+  HeadlessDevice,
+  KilledError,
+  type Login,
+  sendRequest,
+} from './HeadlessDevice';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 60;
@@ -169,7 +174,7 @@ export class Simulation {
       throw new Error('The request was dropped');
     }
     const copies = fault === 'duplicateNow' ? [request.clone()] : [];
-    const [response] = await Promise.all([request, ...copies].map(send));
+    const [response] = await Promise.all([request, ...copies].map(sendRequest));
     if (fault === 'type') {
       await ignoreKill(() => this.insertMarker(device));
     } else if (fault === 'kill') {
@@ -182,13 +187,13 @@ export class Simulation {
 
   private async deliverDelayedRequest(): Promise<void> {
     const index = Math.floor(this.random() * this.delayedRequests.length);
-    await Promise.all(this.delayedRequests.splice(index, 1).map(send));
+    await Promise.all(this.delayedRequests.splice(index, 1).map(sendRequest));
   }
 
   /** Ends the faults, restores every script and syncs until nothing changes. */
   private async settle(): Promise<void> {
     for (const device of this.devices) {
-      device.transport = send;
+      device.transport = sendRequest;
       device.remainingWriteCount = Infinity;
     }
     let quietRoundCount = 0;
@@ -197,7 +202,7 @@ export class Simulation {
         throw new Error(`No convergence after ${round} rounds`);
       }
       let isQuiet = this.delayedRequests.length === 0;
-      await Promise.all(this.delayedRequests.splice(0).map(send));
+      await Promise.all(this.delayedRequests.splice(0).map(sendRequest));
       for (const device of this.devices) {
         for (const { id } of device.storage.listScripts()) {
           device.storage.restoreScript(id);
@@ -209,12 +214,6 @@ export class Simulation {
       quietRoundCount = isQuiet ? quietRoundCount + 1 : 0;
     }
   }
-}
-
-/** Reads the body at once, so that a dropped response holds no connection. */
-async function send(request: Request): Promise<Response> {
-  const response = await fetch(request);
-  return new Response(await response.arrayBuffer(), response);
 }
 
 async function ignoreKill(run: () => unknown): Promise<void> {

@@ -16,17 +16,36 @@ export interface SharedScript {
 
 export async function launchHeadlessDevice(
   account: Account,
+  apiUrl = getApiUrl(),
 ): Promise<HeadlessDevice> {
-  return new HeadlessDevice(await signIn(account, getApiUrl())).launch();
+  return new HeadlessDevice(await signIn(account, apiUrl)).launch();
 }
 
 /** Creates a Pro account that has one script on the server. */
-export async function uploadScript(text: string): Promise<SharedScript> {
-  const account = await createAccount({ tier: 'pro' });
-  const author = await launchHeadlessDevice(account);
+export async function uploadScript(
+  text: string,
+  apiUrl = getApiUrl(),
+): Promise<SharedScript> {
+  const account = await createAccount({ tier: 'pro' }, apiUrl);
+  const author = await launchHeadlessDevice(account, apiUrl);
   const { id } = author.storage.createScript({ title: TITLE, text });
   expect(await author.sync()).toBe('synced');
   return { account, scriptId: id, author };
+}
+
+/** Returns two devices that have both synced a script. */
+export async function shareScript(text: string, apiUrl = getApiUrl()) {
+  const { account, scriptId, author } = await uploadScript(text, apiUrl);
+  const deviceB = await launchHeadlessDevice(account, apiUrl);
+  await deviceB.sync();
+  await deviceB.storage.flush();
+  return { account, scriptId, deviceA: author, deviceB };
+}
+
+export async function syncInTurn(...devices: HeadlessDevice[]): Promise<void> {
+  for (const device of devices) {
+    await device.sync();
+  }
 }
 
 export function getScriptRow({ page }: Device, title = TITLE): Locator {
