@@ -18,7 +18,7 @@ function exportAs(format, text, task = {}) {
 test.each([
   ['pdf', 'application/pdf', '%PDF-'],
   ['fdx', 'application/xml', '<?xml'],
-  ['fountain', 'application/octet-stream', '*Dust'],
+  ['fountain', 'text/x-fountain', '*Dust'],
   ['txt', 'text/plain', 'Dust.'],
 ])('writes %s as %s', async (format, mimeType, expectedStart) => {
   const file = await exportAs(format, '*Dust.*');

@@ -16,7 +16,7 @@ const MIME_TYPES: Record<ExportFormat, string> = {
   pdf: 'application/pdf',
   fdx: 'application/xml',
   // With text/plain, some Android apps append `.txt` to the name.
-  fountain: 'application/octet-stream',
+  fountain: 'text/x-fountain',
   txt: 'text/plain',
 };
 

@@ -2,10 +2,11 @@ import {
   createPlainRuns,
   FountainDocument,
   isPrintedElement,
-  readScript,
+  type Script,
   type ScriptElement,
   type TitlePageField,
 } from '../fountain';
+import { ScriptBuilder } from '../fountain/ScriptBuilder';
 import { TaskSlicer } from '../pagination/task';
 import type { TaskOptions } from '../pagination/types';
 import { writeFdx } from './fdx/writeFdx';
@@ -15,6 +16,24 @@ import type { ExportFormat, ExportOptions, ScriptSource } from './types';
 
 export interface TextOptions extends Omit<ExportOptions, 'paperSize'> {
   format: Exclude<ExportFormat, 'pdf'>;
+}
+
+const LINES_PER_STEP = 1000;
+
+async function readScriptInSlices(
+  document: FountainDocument,
+  slicer: TaskSlicer,
+): Promise<Script> {
+  const builder = new ScriptBuilder();
+  const { lineCount } = document;
+  for (let first = 1; first <= lineCount; first += LINES_PER_STEP) {
+    if (slicer.isSliceOver()) {
+      await slicer.yieldToEventLoop(0);
+    }
+    const last = Math.min(first + LINES_PER_STEP - 1, lineCount);
+    document.forEachLine(line => builder.addLine(line), first, last);
+  }
+  return builder.script;
 }
 
 function addFallbackTitle(
@@ -54,10 +73,7 @@ export async function writeText(
 ): Promise<string> {
   const slicer = new TaskSlicer(task);
   const document = FountainDocument.parse(text);
-  if (slicer.isSliceOver()) {
-    await slicer.yieldToEventLoop(0);
-  }
-  const { titlePage, elements } = readScript(document);
+  const { titlePage, elements } = await readScriptInSlices(document, slicer);
   const includeTitlePage =
     options.includeTitlePage || !elements.some(isPrintedElement);
   if (options.format === 'fountain') {

@@ -60,11 +60,11 @@ function getForcingMark(
     case 'transition':
       return resemblesKey || NON_ASCII_CHARACTER.test(line.text) ? '>' : '';
     case 'action': {
-      const resemblesCue =
+      const resemblesCueOrTransition =
         previous?.type !== 'action' &&
-        isText(next) &&
+        (isText(next) || line.text.includes('TO:')) &&
         !LOWER_CASE_LETTER.test(line.text);
-      return resemblesKey || resemblesCue ? '!' : '';
+      return resemblesKey || resemblesCueOrTransition ? '!' : '';
     }
     default:
       return '';

@@ -1,4 +1,6 @@
 /** Splits laid-out text into blocks of rows, measured from the left margin. */
+import type { TaskSlicer } from '../../pagination/task';
+import { forEachInSlices } from '../forEachInSlices';
 import { FORM_FEED } from './layout';
 
 export interface Row {
@@ -62,11 +64,12 @@ function removeMargin(blocks: readonly Block[]): void {
   });
 }
 
-export function splitBlocks(text: string): Block[] {
+export async function splitBlocks(text: string, slicer: TaskSlicer): Promise<Block[]> {
   const blocks: Block[] = [];
   let blankRowsBefore = 1;
   let isAfterFormFeed = false;
-  for (const line of text.replace(/\n?\f\n?/g, '\n\f\n').split('\n')) {
+  const lines = text.replace(/\n?\f\n?/g, '\n\f\n').split('\n');
+  await forEachInSlices(lines, slicer, line => {
     const row = parseRow(line);
     if (line === FORM_FEED) {
       isAfterFormFeed = true;
@@ -83,8 +86,8 @@ export function splitBlocks(text: string): Block[] {
     } else {
       blocks[blocks.length - 1].rows.push(row);
     }
-  }
-  blocks.forEach(extractSceneNumber);
+  });
+  await forEachInSlices(blocks, slicer, extractSceneNumber);
   removeMargin(blocks);
   return blocks;
 }

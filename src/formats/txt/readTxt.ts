@@ -169,7 +169,7 @@ export async function readTxt(
   text: string,
   slicer: TaskSlicer,
 ): Promise<DraftScript | null> {
-  const blocks = splitBlocks(text);
+  const blocks = await splitBlocks(text, slicer);
   const titleBlockCount = text.includes(FORM_FEED)
     ? countTitleBlocks(blocks)
     : 0;
