@@ -50,8 +50,12 @@ export class AccountService {
     method: SignInMethod,
   ): Promise<void> {
     await this.sessions.startSession(response, method);
+    // A link opened from the password form resets a forgotten password, so the form stays.
+    const { prompt } = this.store.getState();
     this.store.setState({
-      prompt: getSignInPrompt(response),
+      prompt:
+        getSignInPrompt(response) ??
+        (prompt?.type === 'password' ? prompt : null),
       magicLink: { status: 'idle' },
     });
   }

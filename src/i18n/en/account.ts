@@ -85,7 +85,6 @@ export const account = {
     title: 'Account',
     free: 'Free plan',
     pro: 'Pro plan',
-    proUntil: 'Pro plan · through {{date}}',
     offline: 'You’re offline. These are your last known details.',
     aiUsage: '{{used}} of {{limit}}',
     aiUsedToday: 'AI used today',
@@ -97,22 +96,29 @@ export const account = {
     sync: 'Sync',
     syncNow: 'Sync now',
     syncLocked: 'Cloud sync is a Pro feature',
+    syncExpired: 'Sign in again to sync',
     writing: 'Writing',
-    languages: 'Languages and keyboard',
-    recentlyDeleted: 'Recently deleted',
     general: 'General',
     exportAll: 'Export all scripts',
     exportAllDescription: 'One zip of Fountain files',
   },
   signOut: {
     action: 'Sign out',
-    title: 'Sign out?',
-    message:
-      'Your scripts stay on this phone. You’ll need a connection to sign back in and open them.',
-    unsyncedTitle: 'Some changes haven’t synced',
-    unsyncedMessage:
-      'They stay on this phone, but won’t reach your other devices until you sign back in here.',
-    unsyncedConfirm: 'Sign out anyway',
+    anyway: 'Sign out anyway',
+    synced: {
+      title: 'Sign out?',
+      message: 'You’ll need a connection to sign back in.',
+    },
+    local: {
+      title: 'Sign out?',
+      message:
+        'Your scripts aren’t synced. They stay on this phone only, and you’ll need a connection to sign back in and open them.',
+    },
+    unsynced: {
+      title: 'Some changes haven’t synced',
+      message:
+        'They stay on this phone, but won’t reach your other devices until you sign back in here.',
+    },
     saveFailed:
       'Your latest changes couldn’t be saved on this phone. Free up some space before you sign out.',
   },
