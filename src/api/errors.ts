@@ -25,8 +25,8 @@ export class ApiError extends Error {
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
 
-  constructor(cause?: unknown) {
-    super('The server did not respond.', { cause });
+  constructor(readonly cause?: unknown) {
+    super('The server did not respond.');
   }
 }
 

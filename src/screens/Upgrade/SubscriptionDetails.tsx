@@ -22,7 +22,7 @@ export function SubscriptionDetails(): ReactElement {
   const describeError = useDescribeError();
   const isOnline = useIsOnline();
   const { data: subscription, error, isLoading, refetch } = useSubscription();
-  const date = proUntil && formatDate(proUntil);
+  const date = proUntil ? formatDate(proUntil) : '';
 
   function openStore(url: string): void {
     links
