@@ -15,7 +15,7 @@ export function typeBracket(
   const nextCharacter = state.sliceDoc(head, head + 1);
   const selection = { anchor: head + 1 };
   if ((text === ')' || text === ']') && text === nextCharacter) {
-    return { selection };
+    return { selection, userEvent: 'input.type' };
   }
   const opensNote =
     text === '[' && head > 0 && state.sliceDoc(head - 1, head) === '[';
