@@ -21,12 +21,7 @@ const sharedConfig = {
   transformIgnorePatterns: [
     `node_modules/(?!(${esModulePackages.join('|')})/)`,
   ],
-  roots: [
-    '<rootDir>/src',
-    '<rootDir>/dev',
-    '<rootDir>/scripts',
-    '<rootDir>/modules',
-  ],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
 };
 
 module.exports = {

@@ -17,7 +17,7 @@ function findLine(
     : null;
 }
 
-function hasText(line: FountainLine | null): line is FountainLine {
+function hasText(line: FountainLine | null): boolean {
   return line !== null && line.type !== 'blank';
 }
 

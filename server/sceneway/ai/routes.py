@@ -1,3 +1,5 @@
+from typing import Any
+
 from apiflask import APIBlueprint
 from flask import Response
 
@@ -19,13 +21,20 @@ STREAM_HEADERS = {
     "X-Accel-Buffering": "no",
     "X-Content-Type-Options": "nosniff",
 }
+RESPONSES: dict[int | str, dict[str, str | dict[str, dict[str, Any]]]] = {
+    200: {
+        "description": "An event stream",
+        "content": {"text/event-stream": {"schema": {"type": "string"}}},
+    },
+    409: {"description": "duplicate_request"},
+    429: {"description": "daily_limit_reached, or fair_use_exceeded with Retry-After"},
+}
 
 
 @blueprint.post("/ai/generate")
 @require_profile
 @blueprint.input(GenerationRequest, arg_name="body")
-@blueprint.output({"type": "string"}, content_type="text/event-stream")
-@blueprint.doc(responses=[409, 429])
+@blueprint.doc(responses=RESPONSES)
 def generate_text(body: GenerationRequest) -> Response:
     """Stream screenplay text.
 
