@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { shareAs } from './support/exporting';
 import { createAccount, expect, test } from './support/fixtures';
 
@@ -39,7 +40,6 @@ test('importing a file again adds a second script', async ({
 const BAD_FILES: [string, string | Buffer, string][] = [
   ['cut.fdx', FDX.slice(0, -40), 'is cut short'],
   ['photo.fountain', Buffer.from([0xff, 0xd8, 0, 0x10]), 'holds binary data'],
-  ['huge.txt', 'a'.repeat(21 * 1024 * 1024), 'is over the 20 MB limit'],
   ['long.fountain', 'Dust.\n'.repeat(600_000), 'has too much text'],
 ];
 
@@ -53,3 +53,18 @@ for (const [name, content, cause] of BAD_FILES) {
     await expect(page.getByText(`“${name}” ${cause}`)).toBeVisible();
   });
 }
+
+test('a file over 20 MB is refused', async ({ page }, testInfo) => {
+  // Chromium reads a path itself; content this large is slow to hand over.
+  const filePath = testInfo.outputPath('huge.txt');
+  await writeFile(filePath, Buffer.alloc(21 * 1024 * 1024, 'a'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await page
+    .getByRole('button', { name: /^Import/ })
+    .first()
+    .click();
+
+  await (await fileChooser).setFiles(filePath);
+
+  await expect(page.getByText('is over the 20 MB limit')).toBeVisible();
+});

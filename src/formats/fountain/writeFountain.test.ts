@@ -27,7 +27,7 @@ test.each([
   ['a heading with text under it', 'INT. A\nDust.', 'INT. A\n\nDust.'],
   ['a cue under a section', '# Act\nANU\nNo.', '# Act\n\nANU\nNo.'],
   ['caseless action', 'वह रुकती है।\nबारिश।', '!वह रुकती है।\nबारिश।'],
-  ['action ending in TO:', 'Dust.\n\nGO TO: ', 'Dust.\n\n!GO TO: '],
+  ['action ending in TO:', 'Dust.\n\nGO TO:  ', 'Dust.\n\n!GO TO:  '],
   ['a non-ASCII cue', 'ZOË\nHi.', '@ZOË\nHi.'],
   ['a first line with a colon', 'FADE IN:\n\nDust.', '!FADE IN:\n\nDust.'],
 ])('makes %s unambiguous for other tools', async (_case, text, expected) => {

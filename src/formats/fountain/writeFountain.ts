@@ -10,6 +10,7 @@ import type { TaskSlicer } from '../../pagination/task';
 import { forEachInSlices } from '../forEachInSlices';
 
 const NON_ASCII_CHARACTER = /[^\t -~]/;
+const PLAIN_TRANSITION = /^[\t -~]*TO:$/;
 const LOWER_CASE_LETTER = /\p{Ll}/u;
 const BLOCK_START_TYPES: readonly LineType[] = [
   'sceneHeading',
@@ -58,7 +59,7 @@ function getForcingMark(
     case 'character':
       return resemblesKey || NON_ASCII_CHARACTER.test(line.text) ? '@' : '';
     case 'transition':
-      return resemblesKey || NON_ASCII_CHARACTER.test(line.text) ? '>' : '';
+      return resemblesKey || !PLAIN_TRANSITION.test(line.text) ? '>' : '';
     case 'action': {
       const resemblesCueOrTransition =
         previous?.type !== 'action' &&

@@ -64,7 +64,10 @@ function removeMargin(blocks: readonly Block[]): void {
   });
 }
 
-export async function splitBlocks(text: string, slicer: TaskSlicer): Promise<Block[]> {
+export async function splitBlocks(
+  text: string,
+  slicer: TaskSlicer,
+): Promise<Block[]> {
   const blocks: Block[] = [];
   let blankRowsBefore = 1;
   let isAfterFormFeed = false;
