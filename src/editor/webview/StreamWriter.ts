@@ -17,6 +17,8 @@ export class StreamWriter {
   private bufferedText = '';
   private ending: { isComplete: boolean } | null = null;
   private isEnded = false;
+  private isScrolledByWriter = false;
+  private readonly scrollListeners = new AbortController();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -26,6 +28,15 @@ export class StreamWriter {
     private readonly onEnd: (outcome: StreamOutcome) => void,
   ) {
     view.dispatch(startStream(placement));
+    for (const type of ['touchmove', 'wheel']) {
+      view.scrollDOM.addEventListener(
+        type,
+        () => {
+          this.isScrolledByWriter = true;
+        },
+        { passive: true, signal: this.scrollListeners.signal },
+      );
+    }
   }
 
   get isEmpty(): boolean {
@@ -84,7 +95,10 @@ export class StreamWriter {
     );
     this.bufferedText = heldText;
     const { state } = this.view;
-    const transaction = state.update(appendToStream(state, chunk));
+    const transaction = state.update({
+      ...appendToStream(state, chunk),
+      ...(this.isScrolledByWriter && { scrollIntoView: false }),
+    });
     this.view.dispatch(transaction);
     if (transaction.effects.some(effect => effect.is(lengthLimitReached))) {
       this.finish(false, 'interrupted');
@@ -94,6 +108,7 @@ export class StreamWriter {
 
   private finish(isComplete: boolean, outcome: StreamOutcome): void {
     this.isEnded = true;
+    this.scrollListeners.abort();
     const { transactions, isReplaced } = finishStream(
       this.view.state,
       isComplete,

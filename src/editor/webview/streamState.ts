@@ -90,9 +90,12 @@ function highlightStream(state: EditorState): DecorationSet {
   return Decoration.set(lines);
 }
 
+/** The caret moves to the stream, and follows it until the writer moves it. */
 export function startStream(placement: StreamPlacement): TransactionSpec {
   const range = { from: placement.offset, to: placement.offset };
   return {
+    selection: { anchor: placement.offset },
+    scrollIntoView: true,
     effects: setStream.of({
       placement,
       hasText: false,

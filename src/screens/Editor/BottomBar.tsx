@@ -7,6 +7,7 @@ import { IconButton, Text } from '../../components/ui';
 import { useEditorState } from '../../editor/EditorContext';
 import type { PageMap } from '../../pages/PageMap';
 import { MIN_TOUCH_SIZE, space } from '../../theme';
+import { AiButton } from './ai/AiButton';
 
 interface Props {
   pageMap: PageMap | null;
@@ -49,7 +50,9 @@ export function BottomBar({
           {t('bottomBar.page', { pageNumber, pageCount: pageMap.pageCount })}
         </Text>
       )}
-      <View style={[styles.side, styles.end]} />
+      <View style={[styles.side, styles.end]}>
+        <AiButton />
+      </View>
     </View>
   );
 }

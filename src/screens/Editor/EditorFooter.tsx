@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAssistantState } from '../../ai/AssistantProvider';
 import { useEditor, useEditorState } from '../../editor/EditorContext';
 import type { ScriptDocument } from '../../storage/types';
 import { MAX_CONTENT_WIDTH, useTheme } from '../../theme';
@@ -28,6 +29,8 @@ export function EditorFooter({ document }: Props): ReactElement {
   const [isNavigatorOpen, setIsNavigatorOpen] = useState(false);
   const pageMap = usePageBreaks(document);
   const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
+  const isGenerating = useAssistantState(state => state.isGenerating);
+  const hasNoBar = isGenerating && !isTyping && !isFinding;
   const { scriptId } = document;
 
   useEffect(
@@ -41,7 +44,10 @@ export function EditorFooter({ document }: Props): ReactElement {
 
   return (
     <View
-      style={[styles.footer, { paddingBottom, borderColor: colors.divider }]}
+      style={[
+        { paddingBottom, borderColor: colors.divider },
+        hasNoBar ? { backgroundColor: colors.page } : styles.footer,
+      ]}
     >
       <View style={styles.column}>
         {isFinding && (
@@ -54,7 +60,7 @@ export function EditorFooter({ document }: Props): ReactElement {
             }
           />
         )}
-        {!isTyping && !isFinding && (
+        {!isTyping && !isFinding && !isGenerating && (
           <BottomBar
             pageMap={pageMap}
             onOpenNavigator={() => setIsNavigatorOpen(true)}

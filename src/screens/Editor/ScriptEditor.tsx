@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { AssistantProvider } from '../../ai/AssistantProvider';
 import { Screen } from '../../components/ui';
 import { EditorContext } from '../../editor/EditorContext';
 import { EditorSurface } from '../../editor/EditorSurface';
@@ -8,6 +9,8 @@ import { useEditorHost } from '../../editor/useEditorHost';
 import { PhoneticBridge } from '../../phonetic/PhoneticBridge';
 import type { ScriptDocument } from '../../storage/types';
 import { useTheme } from '../../theme';
+import { AiBar } from './ai/AiBar';
+import { AiSheet } from './ai/AiSheet';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { useEditorFocus } from './useEditorFocus';
@@ -28,15 +31,19 @@ export function ScriptEditor({ document }: Props): ReactElement {
   return (
     <EditorContext value={host}>
       <PhoneticBridge document={document} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Screen isScrollable={false}>
-          <EditorHeader document={document} />
-          <View style={[styles.fill, { backgroundColor: colors.page }]}>
-            <EditorSurface host={host} webViewRef={webViewRef} />
-          </View>
-          <EditorFooter document={document} />
-        </Screen>
-      </KeyboardAvoidingView>
+      <AssistantProvider document={document}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Screen isScrollable={false}>
+            <EditorHeader document={document} />
+            <View style={[styles.fill, { backgroundColor: colors.page }]}>
+              <EditorSurface host={host} webViewRef={webViewRef} />
+            </View>
+            <AiBar />
+            <EditorFooter document={document} />
+          </Screen>
+        </KeyboardAvoidingView>
+        <AiSheet document={document} />
+      </AssistantProvider>
     </EditorContext>
   );
 }

@@ -8,6 +8,7 @@ import { Chip, IconButton } from '../../components/ui';
 import { useEditor, useEditorState } from '../../editor/EditorContext';
 import { PhoneticToggle } from '../../phonetic/PhoneticToggle';
 import { space } from '../../theme';
+import { AiButton } from './ai/AiButton';
 
 interface Props {
   /** Gives the whole strip to the buttons that suggestions displace. */
@@ -70,6 +71,7 @@ export function SuggestionStrip({ areSuggestionsHidden }: Props): ReactElement {
         isDisabled={!canUndo}
         onPress={() => editor.undo()}
       />
+      <AiButton isCompact />
     </View>
   );
 }
