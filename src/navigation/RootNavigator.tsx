@@ -8,6 +8,7 @@ import { CrashMessage } from '../components/CrashMessage';
 import { MemosProvider } from '../memos/MemosProvider';
 import { PagesProvider } from '../pages/PagesProvider';
 import { PhoneticProvider } from '../phonetic/PhoneticProvider';
+import { AccountPrompts } from '../screens/Account/AccountPrompts';
 import { StorageProvider } from '../storage/StorageProvider';
 import { SyncProvider } from '../sync/SyncProvider';
 import { useTheme } from '../theme';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement | null {
                   <Navigation>
                     <SignedInStack />
                   </Navigation>
+                  <AccountPrompts />
                 </BeatsProvider>
               </MemosProvider>
             </PhoneticProvider>
