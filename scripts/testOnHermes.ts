@@ -8,7 +8,7 @@ import { convertOnNodeAndHermes } from './hermes/convertOnNodeAndHermes';
 import type { ConvertedFile } from './hermes/convertScripts';
 
 const SOURCES = [
-  { title: 'Sample', text: sampleScript },
+  { title: sampleScript.title, text: sampleScript.fountain },
   { title: 'English', text: generateScript({ pageCount: 10 }) },
   { title: 'Tamil', text: generateScript({ pageCount: 10, language: 'ta' }) },
   {

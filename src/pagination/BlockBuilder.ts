@@ -18,6 +18,7 @@ import {
 import { appendContinuedMark, getSpeaker } from './speechMarks';
 import { wrapParagraph } from './wrapParagraph';
 
+const MAX_BLOCK_ROW_COUNT = 2000;
 const DUAL_COLUMNS = { left: LEFT_SPEECH_COLUMNS, right: RIGHT_SPEECH_COLUMNS };
 
 function getFormat({ type, dualColumn }: ScriptElement): ParagraphFormat {
@@ -65,6 +66,23 @@ function groupElements(elements: readonly ScriptElement[]): ScriptElement[][] {
   return groups;
 }
 
+/** Each split copies a block's rows, so text with no blank line is divided first. */
+function divideLongBlock(block: Block): Block[] {
+  const [flow] = block.flows;
+  if (block.flows.length !== 1 || flow.rows.length <= MAX_BLOCK_ROW_COUNT) {
+    return [block];
+  }
+  const parts = [];
+  for (let start = 0; start < flow.rows.length; start += MAX_BLOCK_ROW_COUNT) {
+    const rows = flow.rows.slice(start, start + MAX_BLOCK_ROW_COUNT);
+    const part = { ...block, flows: [{ ...flow, rows }] };
+    parts.push(
+      start > 0 ? { ...part, spaceBefore: 0, isRemainder: true } : part,
+    );
+  }
+  return parts;
+}
+
 /** Wraps consecutive ranges of a script's printed elements into blocks. */
 export class BlockBuilder {
   private previousKind: Block['kind'] | null = null;
@@ -75,10 +93,10 @@ export class BlockBuilder {
   ) {}
 
   buildBlocks(elements: readonly ScriptElement[]): Block[] {
-    return groupElements(elements).map(group => {
+    return groupElements(elements).flatMap(group => {
       const block = this.buildBlock(group);
       this.previousKind = block.kind;
-      return block;
+      return divideLongBlock(block);
     });
   }
 

@@ -102,6 +102,13 @@ it('moves the element before a transition with it', async () => {
   ]);
 });
 
+it('prints every line of a long text with no blank line', async () => {
+  const pages = await layOutTexts(createPadding(5000));
+
+  expect(pages.flat()).toHaveLength(5000);
+  expect(pages).toHaveLength(93);
+});
+
 it('makes no empty page for repeated page breaks', async () => {
   const pages = await layOutTexts('===\n\nOne.\n\n===\n\n===\n\nTwo.\n\n===');
 

@@ -9,6 +9,7 @@ import type { TaskSlicer } from './task';
 import type { PaperSize } from './types';
 
 const MIN_CHUNK_LINE_COUNT = 16;
+const MAX_WORD_LENGTH = 40;
 
 export type ResumePoint = Pick<Block, 'sourceOffset' | 'previousSpeaker'>;
 
@@ -50,7 +51,10 @@ async function shapeWords(
   completedFraction: number,
 ): Promise<void> {
   for (const word of text.split(' ')) {
-    fonts.shapeWord(word);
+    // Longer text has no spaces, and is measured in the pieces that wrap.
+    if (word.length <= MAX_WORD_LENGTH) {
+      fonts.shapeWord(word);
+    }
     if (slicer.isSliceOver()) {
       await slicer.yieldToEventLoop(completedFraction);
     }
