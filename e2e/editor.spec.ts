@@ -69,7 +69,7 @@ test('a command that cannot apply says why', async ({ device, page }) => {
   const editor = await openNewScript(device, '“Rain”');
   await editor.tap('Scene Heading');
 
-  await expect(page.getByText(/has to start with a letter/)).toBeVisible();
+  await expect(page.getByText(/Remove the symbol/)).toBeVisible();
   await editor.expectText('“Rain”');
 });
 

@@ -168,7 +168,7 @@ export type EditorEvent =
   | 'findRequested'
   | 'speechRequired'
   | 'sceneRequired'
-  | 'headingStartInvalid';
+  | 'elementUnavailable';
 
 export type PageMessage =
   | { type: 'ready' }

@@ -7,8 +7,8 @@ declare global {
   }
 }
 
-// With EditContext, Android keyboards lose and repeat text. The flag is
-// CodeMirror's documented opt-out, and is absent from its types.
+// Android keyboards lose and repeat text with the EditContext API. CodeMirror
+// reads this flag, but its types omit it.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
 
 const page = new EditorPage(document.body, message =>

@@ -34,12 +34,11 @@ function switchElement(
   emit: (event: EditorEvent) => void,
 ): void {
   const transaction = view.state.update(setElement(view.state, element));
-  // Fountain cannot force a heading that starts with punctuation.
-  if (
-    element === 'sceneHeading' &&
-    getCaretElement(transaction.state) !== element
-  ) {
-    emit('headingStartInvalid');
+  const result = getCaretElement(transaction.state);
+  // Fountain has no heading that starts with punctuation, for example.
+  // Dialogue without a speaker leaves the caret in a new cue.
+  if (result !== element && element !== 'dialogue') {
+    emit('elementUnavailable');
   } else {
     view.dispatch(transaction);
   }

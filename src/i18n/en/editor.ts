@@ -87,8 +87,8 @@ export const editor = {
       'This script has reached its limit of 3 million characters, so that text wasn’t added. Continue in a new script.',
     speechRequired:
       'Put the cursor in the second of two speeches to set them side by side.',
-    headingStartInvalid:
-      'A scene heading has to start with a letter or a digit.',
+    elementUnavailable:
+      'Remove the symbol at the start or end of this line, then change its type.',
     sceneRequired: 'Put the cursor in a scene to give it a number.',
   },
 } as const;

@@ -7,7 +7,7 @@ const MESSAGE_TONES = [
   ['lengthLimitReached', 'error'],
   ['speechRequired', 'info'],
   ['sceneRequired', 'info'],
-  ['headingStartInvalid', 'info'],
+  ['elementUnavailable', 'info'],
 ] as const;
 
 /** Tells the writer why the page refused an edit. */
