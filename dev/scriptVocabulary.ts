@@ -55,7 +55,7 @@ const english: Vocabulary = {
 
 const tamil: Vocabulary = {
   title: 'மழைக்காலம்',
-  elementsPerPage: 11,
+  elementsPerPage: 11.8,
   names: splitPhrases('@நிலா | @ரவி | @அனு | @கிரண் | @தேவி | @படகோட்டி'),
   locations: splitPhrases(`
     படகுத்துறை | உப்பளம் | அரிசி ஆலை | சமையலறை | அஞ்சலகம் | கடற்கரைச் சாலை |

@@ -1,18 +1,29 @@
 import { generateScript } from '../dev/generateScript';
 import { expect, test } from './support/fixtures';
-import { getSceneRows, openImportedScript, openNavigator } from './support/scriptTools';
+import {
+  getSceneRows,
+  openImportedScript,
+  openNavigator,
+} from './support/scriptTools';
 
 const MILL = 'INT. MILL - DAY\n\n= She finds the key.\n\nNILA\nHere.';
 const YARD = 'EXT. YARD - NIGHT\n\n@மீனா\nவா.';
 const ROAD = 'EXT. ROAD - DAWN\n\nDust.';
 const SCRIPT = `# Act one\n\n${MILL}\n\n${YARD}\n\n${ROAD}\n`;
 
-test('the navigator lists sections, scenes and synopses', async ({ device, page }) => {
+test('the navigator lists sections, scenes and synopses', async ({
+  device,
+  page,
+}) => {
   await openNavigator(await openImportedScript(device, SCRIPT));
 
-  await expect(page.getByRole('button', { name: 'Section, Act one' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Section, Act one' }),
+  ).toBeVisible();
   await expect(getSceneRows(device)).toHaveCount(3);
-  await expect(getSceneRows(device, 'MILL')).toContainText('She finds the key.');
+  await expect(getSceneRows(device, 'MILL')).toContainText(
+    'She finds the key.',
+  );
 });
 
 test('tapping a scene moves the caret to its heading', async ({ device }) => {
@@ -25,14 +36,22 @@ test('tapping a scene moves the caret to its heading', async ({ device }) => {
   await expect(getSceneRows(device)).toHaveCount(0);
 });
 
-test('the navigator opens at the caret in a 1,200-page script', async ({ device, page }) => {
+test('the navigator opens at the caret in a 1,200-page script', async ({
+  device,
+  page,
+}) => {
   const half = generateScript({ pageCount: 600 }).replace(/^Title.*\n\n/, '');
-  const editor = await openImportedScript(device, `${half}\nINT. MIDPOINT - DAY\n\n${half}`);
+  const editor = await openImportedScript(
+    device,
+    `${half}\nINT. MIDPOINT - DAY\n\n${half}`,
+  );
   await editor.moveCaretAfter('MIDPOINT');
 
   await openNavigator(editor);
 
-  await expect(page.getByRole('button', { name: /MIDPOINT.*current position/ })).toBeInViewport();
+  await expect(
+    page.getByRole('button', { name: /MIDPOINT.*current position/ }),
+  ).toBeInViewport();
   expect(await getSceneRows(device).count()).toBeLessThan(60);
 });
 

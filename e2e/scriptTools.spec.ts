@@ -40,7 +40,9 @@ test.describe('renaming a character', () => {
     await page.getByRole('switch', { name: 'Also change 1 mention' }).click();
     await device.tapButton('Rename');
 
-    await editor.expectText(SCRIPT.replace('NILA', 'DEVI').replace('Nila', 'Devi'));
+    await editor.expectText(
+      SCRIPT.replace('NILA', 'DEVI').replace('Nila', 'Devi'),
+    );
   });
 
   test('warns before two characters merge', async ({ device, page }) => {
@@ -57,14 +59,22 @@ test.describe('renaming a character', () => {
 
     await device.tapButton('Rename');
 
-    await expect(page.getByRole('alert')).toContainText('can’t contain brackets');
+    await expect(page.getByRole('alert')).toContainText(
+      'can’t contain brackets',
+    );
     await editor.expectText(SCRIPT);
   });
 });
 
 test.describe('the title page form', () => {
-  test('writes the title keys and keeps unknown ones', async ({ device, page }) => {
-    const editor = await openImportedScript(device, `Title: Salt\nSeries: Coast\n\n${SCRIPT}`);
+  test('writes the title keys and keeps unknown ones', async ({
+    device,
+    page,
+  }) => {
+    const editor = await openImportedScript(
+      device,
+      `Title: Salt\nSeries: Coast\n\n${SCRIPT}`,
+    );
     await openMenuItem(device, 'Title page');
     await expect(page.getByLabel('Title', { exact: true })).toHaveValue('Salt');
 
@@ -77,7 +87,10 @@ test.describe('the title page form', () => {
     );
   });
 
-  test('keeps what was typed when the app is backgrounded and killed', async ({ device, page }) => {
+  test('keeps what was typed when the app is backgrounded and killed', async ({
+    device,
+    page,
+  }) => {
     const editor = await openImportedScript(device, SCRIPT);
     await openMenuItem(device, 'Title page');
     await page.getByLabel('Title', { exact: true }).fill('Salt');
@@ -95,7 +108,12 @@ test('statistics show the totals and shares', async ({ device, page }) => {
 
   await openMenuItem(device, 'Statistics');
 
-  await expect(page.getByTestId(/^total-/)).toHaveText(['1Pages', '2Scenes', '15Words', '2Speaking parts']);
+  await expect(page.getByTestId(/^total-/)).toHaveText([
+    '1Pages',
+    '2Scenes',
+    '15Words',
+    '2Speaking parts',
+  ]);
   await expect(page.getByTestId('bar')).toHaveText([
     'NILA3 words · 75%',
     'RAVI1 word · 25%',

@@ -2,13 +2,24 @@ import { generateScript } from '../../dev/generateScript';
 import { sampleScript } from '../../dev/sampleScript';
 import { openNewScript } from '../support/editor';
 import { expect, test } from '../support/screenshots';
-import { openImportedScript, openMenuItem, openNavigator } from '../support/scriptTools';
+import {
+  openImportedScript,
+  openMenuItem,
+  openNavigator,
+} from '../support/scriptTools';
 
 const LONG_HEADING =
   'INT./EXT. கலங்கரை விளக்கம், THE OLD KEEPER’S STAIRCASE - LATER THAT NIGHT #112A#';
 
-test('navigator, renaming and title page', async ({ device, page, capture }) => {
-  const editor = await openImportedScript(device, `${sampleScript.fountain}\n${LONG_HEADING}\n`);
+test('navigator, renaming and title page', async ({
+  device,
+  page,
+  capture,
+}) => {
+  const editor = await openImportedScript(
+    device,
+    `${sampleScript.fountain}\n${LONG_HEADING}\n`,
+  );
   await editor.moveCaretAfter('Blue light');
   await openNavigator(editor);
   await capture('navigator');
@@ -41,9 +52,14 @@ test('statistics', async ({ device, page, capture }) => {
   await openMenuItem(device, 'Statistics');
   await expect(page.getByTestId('total-pages')).toHaveText(/\d/);
   await capture('statistics');
-  await page.getByRole('heading', { name: 'Scene length' }).evaluate(heading => heading.scrollIntoView());
+  await page
+    .getByRole('heading', { name: 'Scene length' })
+    .evaluate(heading => heading.scrollIntoView());
   await capture('statistics-charts');
-  await page.getByRole('button', { name: /^Show all/ }).last().scrollIntoViewIfNeeded();
+  await page
+    .getByRole('button', { name: /^Show all/ })
+    .last()
+    .scrollIntoViewIfNeeded();
   await capture('statistics-locations');
 });
 

@@ -16,7 +16,9 @@ export async function openImportedScript(
 }
 
 export async function openNavigator(editor: ScriptEditor): Promise<void> {
-  await editor.content.blur();
+  if (await editor.content.evaluate(content => content.matches(':focus'))) {
+    await editor.hideKeyboard();
+  }
   await editor.tap('Scenes');
 }
 
@@ -32,5 +34,8 @@ export async function openMenuItem(
   label: string,
 ): Promise<void> {
   await device.tapButton('Script menu');
-  await device.page.getByRole('dialog').getByRole('button', { name: label }).click();
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', { name: label })
+    .click();
 }

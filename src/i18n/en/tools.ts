@@ -60,7 +60,6 @@ export const tools = {
   },
   titlePage: {
     title: 'Title page',
-    previewPlaceholder: 'Untitled',
     note: 'Changes are saved as you type. Empty fields are left off the page.',
     fields: {
       title: 'Title',

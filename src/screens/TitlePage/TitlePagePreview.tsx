@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
 import { getTitleValueText, type TitleValues } from '../../fountain';
@@ -7,17 +6,17 @@ import { cornerRadius, scriptFonts, space, useTheme } from '../../theme';
 
 interface Props {
   values: TitleValues;
+  /** Printed when the title page has no title of its own. */
+  scriptTitle: string;
 }
 
 /** The centred block of the title page, as it is printed. */
-export function TitlePagePreview({ values }: Props): ReactElement {
-  const { t } = useTranslation('tools');
+export function TitlePagePreview({ values, scriptTitle }: Props): ReactElement {
   const { colors } = useTheme();
   const title = getTitleValueText(values.title);
 
   return (
     <View
-      testID="title-page-preview"
       style={[
         styles.page,
         { backgroundColor: colors.page, borderColor: colors.divider },
@@ -29,7 +28,7 @@ export function TitlePagePreview({ values }: Props): ReactElement {
         numberOfLines={3}
         style={styles.title}
       >
-        {title || t('titlePage.previewPlaceholder')}
+        {title || scriptTitle}
       </Text>
       {(['credit', 'author', 'source'] as const)
         .filter(name => values[name].trim() !== '')

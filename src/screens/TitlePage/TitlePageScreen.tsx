@@ -8,7 +8,7 @@ import {
 } from '../../fountain';
 import type { ScreenProps } from '../../navigation/routes';
 import { DocumentGate } from '../../storage/DocumentGate';
-import { useSaveState } from '../../storage/hooks';
+import { useSaveState, useScript } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
 import { useFountainDocument } from '../../tools/useFountainDocument';
 import { TitlePagePreview } from './TitlePagePreview';
@@ -26,6 +26,7 @@ const MULTILINE_FIELDS: readonly TitleFieldName[] = ['contact', 'notes'];
 
 function TitlePageForm({ document, parsed }: FormProps): ReactElement {
   const { t } = useTranslation(['tools', 'storage']);
+  const script = useScript(document.scriptId);
   const saveState = useSaveState();
   const { values, setValue } = useTitleForm(document, parsed);
   const [initialValues] = useState(values);
@@ -39,7 +40,7 @@ function TitlePageForm({ document, parsed }: FormProps): ReactElement {
         )
       }
     >
-      <TitlePagePreview values={values} />
+      <TitlePagePreview values={values} scriptTitle={script?.title ?? ''} />
       {TITLE_FIELD_NAMES.map(name => (
         <TextField
           key={name}

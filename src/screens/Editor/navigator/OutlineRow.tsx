@@ -79,7 +79,10 @@ export function OutlineRow({
     >
       <Touchable
         aria-label={label}
-        accessibilityActions={actions}
+        accessibilityActions={actions.map(action => ({
+          name: action.name,
+          label: action.label,
+        }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(action => action.name === nativeEvent.actionName)?.run()
         }

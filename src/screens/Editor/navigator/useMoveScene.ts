@@ -19,7 +19,7 @@ export function useMoveScene(
   const { t } = useTranslation('tools');
   const editor = useEditor();
   const showToast = useShowToast();
-  const showUndoToast = useShowUndoToast();
+  const showUndoToast = useShowUndoToast(document);
   const applyCommand = useApplyCommand(document);
 
   return (scene, target) => {

@@ -47,7 +47,7 @@ export function RenameForm({
 }: Props): ReactElement {
   const { t } = useTranslation('tools');
   const applyCommand = useApplyCommand(document);
-  const showUndoToast = useShowUndoToast();
+  const showUndoToast = useShowUndoToast(document);
   const parsed = index.document;
   const { cues, mentions } = useMemo(
     () => findNameOccurrences(parsed, oldName),
