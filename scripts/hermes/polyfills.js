@@ -4,7 +4,6 @@
  * file is not transformed, so it is limited to the syntax that the VM parses.
  */
 /* global globalThis, print */
-/* eslint-disable no-extend-native */
 globalThis.console = { log: print, info: print, warn: print, error: print };
 globalThis.performance = { now: Date.now };
 
