@@ -12,6 +12,11 @@ export interface SeedContext {
   setAge(ageMs: number): void;
 }
 
+interface DatabaseContent {
+  databaseName: string;
+  entries: [key: string, value: string][];
+}
+
 async function fetchProfileId(account: Account): Promise<string> {
   const response = await fetch(`${getApiUrl()}/auth/signin`, {
     method: 'POST',
@@ -23,10 +28,10 @@ async function fetchProfileId(account: Account): Promise<string> {
 }
 
 /** Runs in the page. The values of the `files` database are bytes. */
-async function putEntries([databaseName, entries]: readonly [
-  string,
-  [string, string][],
-]): Promise<void> {
+async function putEntries({
+  databaseName,
+  entries,
+}: DatabaseContent): Promise<void> {
   const request = indexedDB.open(databaseName);
   request.onupgradeneeded = () => request.result.createObjectStore('entries');
   await new Promise(resolve => (request.onsuccess = resolve));
@@ -71,8 +76,14 @@ export async function signInWithData(
     Buffer.from(bytes).toString(),
   ]);
   await device.launch();
-  await device.page.evaluate(putEntries, ['storage', [...entries]] as const);
-  await device.page.evaluate(putEntries, ['files', files] as const);
+  await device.page.evaluate(putEntries, {
+    databaseName: 'storage',
+    entries: [...entries],
+  });
+  await device.page.evaluate(putEntries, {
+    databaseName: 'files',
+    entries: files,
+  });
   await device.signIn(account);
 }
 

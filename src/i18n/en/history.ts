@@ -2,7 +2,7 @@ export const history = {
   title: 'Version history',
   saveVersion: 'Save a named version',
   nameLabel: 'Name',
-  nameHint: 'Such as “First draft”. Named versions are kept for good.',
+  nameHint: 'Such as “First draft”. It stays until you delete it.',
   nameEmpty: 'Enter a name.',
   saveFailed:
     'Couldn’t save the version. Free up some space on this phone and try again.',
@@ -23,7 +23,8 @@ export const history = {
       'Sceneway keeps a version every few minutes while you write, and whenever you leave the script.',
   },
   view: 'View',
-  changes: 'Changes since',
+  changes: 'Changes',
+  sinceVersion: 'Since then:',
   fullText: 'Full text',
   removedLines_one: '{{count, number}} line removed',
   removedLines_other: '{{count, number}} lines removed',

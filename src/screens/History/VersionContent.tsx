@@ -41,6 +41,9 @@ function ChangeList({ versionText, currentText }: Props): ReactElement {
       windowSize={WINDOW_SIZE}
       ListHeaderComponent={
         <View style={styles.totals}>
+          <Text variant="footnote" color="mutedText">
+            {t('sinceVersion')}
+          </Text>
           <Text variant="footnote" weight="600" color="accent">
             {t('addedLines', { count: addedLineCount })}
           </Text>
@@ -55,18 +58,16 @@ function ChangeList({ versionText, currentText }: Props): ReactElement {
 
 function FullText({ versionText }: Pick<Props, 'versionText'>): ReactElement {
   const { t } = useTranslation('history');
-  const paragraphs = useMemo(
-    () => (versionText === '' ? [] : versionText.split('\n\n')),
+  const lines = useMemo(
+    () => (versionText === '' ? [] : versionText.split('\n')),
     [versionText],
   );
 
   return (
     <FlatList
-      data={paragraphs}
+      data={lines}
       renderItem={({ item }) => (
-        <Text selectable style={styles.paragraph}>
-          {item}
-        </Text>
+        <Text style={styles.line}>{item === '' ? ' ' : item}</Text>
       )}
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={INITIAL_ROW_COUNT}
@@ -106,12 +107,11 @@ const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.lg,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
   },
-  paragraph: {
+  line: {
     paddingHorizontal: space.lg,
-    paddingBottom: space.lg,
     fontFamily: scriptFonts.regular,
   },
 });
