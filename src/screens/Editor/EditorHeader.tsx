@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
@@ -17,15 +17,15 @@ interface Props {
   document: ScriptDocument;
 }
 
-export function EditorHeader({ document }: Props): ReactElement | null {
+// Memoized, because each save changes the metadata that holds `title`.
+const HeaderContent = memo(function HeaderContentView({
+  document,
+  title,
+}: Props & { title: string }): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { scriptId } = document;
-  const script = useScript(scriptId);
-  if (!script) {
-    return null;
-  }
 
   return (
     <View style={[styles.header, { borderColor: colors.divider }]}>
@@ -37,7 +37,7 @@ export function EditorHeader({ document }: Props): ReactElement | null {
         />
         <View style={styles.titleBlock}>
           <Text role="heading" weight="700" numberOfLines={1}>
-            {script.title}
+            {title}
           </Text>
           <StatusLine scriptId={scriptId} />
         </View>
@@ -51,11 +51,16 @@ export function EditorHeader({ document }: Props): ReactElement | null {
           label={t('header.export')}
           onPress={() => navigation.navigate('Export', { scriptId })}
         />
-        <ScriptMenu document={document} script={script} />
+        <ScriptMenu document={document} title={title} />
       </View>
       <ConflictNotice scriptId={scriptId} />
     </View>
   );
+});
+
+export function EditorHeader({ document }: Props): ReactElement {
+  const title = useScript(document.scriptId)?.title ?? '';
+  return <HeaderContent document={document} title={title} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, MenuSheet, type MenuItem } from '../../components/ui';
 import { useEditor } from '../../editor/EditorContext';
-import type { ScriptDocument, ScriptMetadata } from '../../storage/types';
+import type { ScriptDocument } from '../../storage/types';
 import { RenameScriptSheet } from '../Library/RenameScriptSheet';
 import { PlainTextSheet } from './PlainTextSheet';
 import { RenameCharacterSheet } from './rename/RenameCharacterSheet';
@@ -21,11 +21,11 @@ type SheetName = 'menu' | 'renameCharacter' | 'renameScript' | 'plainText';
 
 interface Props {
   document: ScriptDocument;
-  script: ScriptMetadata;
+  title: string;
 }
 
 /** The header's overflow button, with the sheets that it opens. */
-export function ScriptMenu({ document, script }: Props): ReactElement {
+export function ScriptMenu({ document, title }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
   const editor = useEditor();
@@ -88,7 +88,7 @@ export function ScriptMenu({ document, script }: Props): ReactElement {
         }}
       />
       <MenuSheet
-        title={script.title}
+        title={title}
         items={items}
         isVisible={openSheet === 'menu'}
         onClose={closeSheet}
@@ -99,7 +99,7 @@ export function ScriptMenu({ document, script }: Props): ReactElement {
         onClose={closeSheet}
       />
       <RenameScriptSheet
-        script={script}
+        script={{ id: scriptId, title }}
         isVisible={openSheet === 'renameScript'}
         onClose={closeSheet}
       />

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
-import { useSaveState } from '../../storage/hooks';
 import { useScriptSyncText } from '../../sync/hooks';
 import { space, useTheme } from '../../theme';
+import { useSettledSaveState } from './useSettledSaveState';
 
 const SAVE_ICONS = {
   saved: { icon: Check, color: 'accent' },
@@ -22,7 +22,7 @@ interface Props {
 export function StatusLine({ scriptId }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const { colors } = useTheme();
-  const saveState = useSaveState();
+  const saveState = useSettledSaveState();
   const syncText = useScriptSyncText(scriptId);
   const { icon: SaveIcon, color } = SAVE_ICONS[saveState];
   const hasFailed = saveState === 'failed';
