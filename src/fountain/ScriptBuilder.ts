@@ -36,8 +36,8 @@ export class ScriptBuilder {
   readonly script: Script = { titlePage: [], elements: [] };
   /** The latest element, until a blank line follows it. */
   private currentElement: ScriptElement | null = null;
-  /** The latest speech, until a printed element of another kind follows it. */
-  private speech: ScriptElement[] = [];
+  /** The latest cue, until a printed element outside its speech follows it. */
+  private cue: ScriptElement | null = null;
   private blankLineCount = 0;
   private blankRunLength = 0;
   private noteLines: string[] = [];
@@ -45,11 +45,15 @@ export class ScriptBuilder {
   /** True when a comment splits the latest element line, so that its rest follows. */
   private endsInComment = false;
 
+  addBlankLine(): void {
+    this.currentElement = null;
+    this.blankRunLength += 1;
+    this.blankLineCount = Math.max(this.blankLineCount, this.blankRunLength);
+  }
+
   addLine(line: FountainLine): void {
     if (line.type === 'blank') {
-      this.currentElement = null;
-      this.blankRunLength += 1;
-      this.blankLineCount = Math.max(this.blankLineCount, this.blankRunLength);
+      this.addBlankLine();
       return;
     }
     this.blankRunLength = 0;
@@ -79,7 +83,8 @@ export class ScriptBuilder {
     const layout = getLineLayout(line);
     const elementLine = { from: line.from, runs: getLineRuns(line, layout) };
     const continuesLine = this.endsInComment;
-    this.endsInComment = line.comments.some(isUnclosed);
+    this.endsInComment =
+      line.comments.length > 0 && line.comments.some(isUnclosed);
     if (this.currentElement?.type === type && MULTILINE_TYPES.includes(type)) {
       const { lines } = this.currentElement;
       if (continuesLine && line.comments[0]?.hasOpeningDelimiter === false) {
@@ -117,22 +122,26 @@ export class ScriptBuilder {
   }
 
   private trackSpeech(element: ScriptElement, layout: LineLayout): void {
-    const previousCue: ScriptElement | undefined = this.speech[0];
+    const { cue } = this;
     if (element.type === 'character') {
-      if (layout.suffix && previousCue && !previousCue.dualColumn) {
-        for (const part of this.speech) {
-          part.dualColumn = 'left';
-        }
+      if (layout.suffix && cue && !cue.dualColumn) {
+        this.markLeftColumn(cue);
         element.dualColumn = 'right';
       }
-      this.speech = [element];
-    } else if (element.isInSpeech) {
-      if (previousCue?.dualColumn) {
-        element.dualColumn = previousCue.dualColumn;
+      this.cue = element;
+    } else if (!element.isInSpeech) {
+      this.cue = null;
+    } else if (cue?.dualColumn) {
+      element.dualColumn = cue.dualColumn;
+    }
+  }
+
+  private markLeftColumn(cue: ScriptElement): void {
+    const { elements } = this.script;
+    for (const element of elements.slice(elements.lastIndexOf(cue))) {
+      if (element.isInSpeech) {
+        element.dualColumn = 'left';
       }
-      this.speech.push(element);
-    } else if (previousCue) {
-      this.speech = [];
     }
   }
 

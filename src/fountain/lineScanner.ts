@@ -81,6 +81,15 @@ export function scanLine(
   ) {
     return EMPTY_LINE_STATE;
   }
+  return scanLineText(source, number, text, previous);
+}
+
+function scanLineText(
+  source: LineSource,
+  number: number,
+  text: string,
+  previous: LineState,
+): LineState {
   const commentState = scanComments(
     source,
     number,

@@ -32,7 +32,11 @@ export function parseScript(input: Text | string): Script {
     state = scanLine(source, number, state);
     const { type, nextContext } = state;
     const { comments } = state.commentState;
-    builder.addLine({ number, from, to, text, type, nextContext, comments });
+    if (type === 'blank') {
+      builder.addBlankLine();
+    } else {
+      builder.addLine({ number, from, to, text, type, nextContext, comments });
+    }
     from = to + 1;
   }
   return builder.script;
