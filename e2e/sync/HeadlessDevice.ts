@@ -41,8 +41,6 @@ export async function signIn(account: Account, apiUrl: string): Promise<Login> {
   return { apiUrl, tokens };
 }
 
-export class KilledError extends Error {}
-
 /** The app's storage and sync code in Node, with no screens. */
 export class HeadlessDevice {
   storage!: ScriptRepository;
@@ -84,7 +82,7 @@ export class HeadlessDevice {
           this.kill();
         }
         if (!process.isAlive) {
-          throw new KilledError();
+          throw new Error('The app was killed');
         }
         return operation(...args);
       };

@@ -1,12 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRandom } from '../../dev/generateScript';
 import { NetworkError } from '../../src/api/errors';
-import {
-  HeadlessDevice,
-  KilledError,
-  type Login,
-  sendRequest,
-} from './HeadlessDevice';
+import { HeadlessDevice, type Login, sendRequest } from './HeadlessDevice';
 
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 60;
@@ -122,7 +117,7 @@ export class Simulation {
         Array.from({ length: weight }, () => action),
       ),
     );
-    await ignoreKill(run);
+    await ignoreKill(device, run);
   }
 
   /** Most edits go to the shared script, so that the devices collide. */
@@ -176,7 +171,7 @@ export class Simulation {
     const copies = fault === 'duplicateNow' ? [request.clone()] : [];
     const [response] = await Promise.all([request, ...copies].map(sendRequest));
     if (fault === 'type') {
-      await ignoreKill(() => this.insertMarker(device));
+      await ignoreKill(device, () => this.insertMarker(device));
     } else if (fault === 'kill') {
       device.kill();
     } else if (fault === 'dropResponse') {
@@ -196,6 +191,7 @@ export class Simulation {
       device.transport = sendRequest;
       device.remainingWriteCount = Infinity;
     }
+    await this.relaunchKilledDevices();
     let quietRoundCount = 0;
     for (let round = 0; quietRoundCount < 2; round += 1) {
       if (round === MAX_SETTLE_ROUND_COUNT) {
@@ -216,11 +212,14 @@ export class Simulation {
   }
 }
 
-async function ignoreKill(run: () => unknown): Promise<void> {
+async function ignoreKill(
+  device: HeadlessDevice,
+  run: () => unknown,
+): Promise<void> {
   try {
     await run();
   } catch (error) {
-    if (!(error instanceof KilledError)) {
+    if (device.isAlive) {
       throw error;
     }
   }

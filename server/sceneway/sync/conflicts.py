@@ -1,6 +1,7 @@
 """Describes a conflict to the device that must resolve it."""
 
-from sceneway.sync.merge import Conflict, Merge
+from sceneway.sync.lines import Line, join_lines
+from sceneway.sync.merge import Merge
 from sceneway.sync.models import Script
 from sceneway.sync.schemas import MAX_TITLE_LENGTH, ConflictResponse, Passage
 
@@ -16,24 +17,17 @@ def create_copy_title(title: str) -> str:
 
 def describe_conflict(script: Script, title: str, merge: Merge) -> ConflictResponse:
     passages: list[Passage] = []
-    preceding_text = ""
-    conflicts = [
-        (index, segment)
-        for index, segment in enumerate(merge.segments)
-        if isinstance(segment, Conflict)
-    ]
-    for index, conflict in conflicts[:MAX_PASSAGE_COUNT]:
-        preceding_text = _get_last_lines(f"{preceding_text}{merge.segments[index - 1]}")
-        next_line, newline, _ = str(merge.segments[index + 1]).partition("\n")
+    preceding_lines = list(merge.leading)
+    for conflict in merge.conflicts[:MAX_PASSAGE_COUNT]:
         passages.append(
             Passage(
-                before=preceding_text,
-                mine=_shorten(conflict.mine),
-                theirs=_shorten(conflict.theirs),
-                after=_shorten(next_line + newline),
+                before=join_lines(preceding_lines[-CONTEXT_LINE_COUNT:])[-MAX_PASSAGE_LENGTH:],
+                mine=_join_shortened(conflict.mine),
+                theirs=_join_shortened(conflict.theirs),
+                after=_join_shortened(conflict.following[:1]),
             )
         )
-        preceding_text += conflict.mine
+        preceding_lines += conflict.mine + conflict.following
     return ConflictResponse(
         code="sync_conflict",
         message=f"The patch conflicts with version {script.version}.",
@@ -41,13 +35,10 @@ def describe_conflict(script: Script, title: str, merge: Merge) -> ConflictRespo
         updated_at=script.updated_at,
         copy_title=create_copy_title(title),
         passages=passages,
-        passage_count=len(conflicts),
+        passage_count=len(merge.conflicts),
     )
 
 
-def _get_last_lines(text: str) -> str:
-    return "\n".join(text[-MAX_PASSAGE_LENGTH:].split("\n")[-CONTEXT_LINE_COUNT:])
-
-
-def _shorten(lines: str) -> str:
-    return lines if len(lines) <= MAX_PASSAGE_LENGTH else lines[:MAX_PASSAGE_LENGTH] + "…\n"
+def _join_shortened(lines: list[Line]) -> str:
+    text = join_lines(lines)
+    return text if len(text) <= MAX_PASSAGE_LENGTH else text[:MAX_PASSAGE_LENGTH] + "…\n"

@@ -1,66 +1,93 @@
-"""Three-way line merge with `git merge-file`."""
+"""Three-way line merge with `git merge-file`.
 
+Each line is prefixed with its origin. Without that, git pairs unrelated blank lines, sees an
+edited line as moved, and can keep both sides' forms of it.
+"""
+
+import os
 import re
+import subprocess
 from dataclasses import dataclass
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Literal
 
-from sceneway.sync.git import run_git
+from sceneway.sync.lines import Line, join_lines
 
 Resolution = Literal["mine", "theirs"]
 
-_MIN_MARKER_SIZE = 7
+_TIMEOUT_SECONDS = 20
 # git exits with the number of conflicts, capped at 127.
-_MERGE_EXIT_CODES = range(128)
+_EXIT_CODES = range(128)
+# Configuration such as merge.conflictStyle would change the output format.
+_ISOLATED_ENVIRONMENT = {"GIT_CONFIG_GLOBAL": os.devnull, "GIT_CONFIG_NOSYSTEM": "1"}
+_CONFLICT_MARKER = re.compile(r"^[<=>].*\n", re.MULTILINE)
+_PREFIXED_LINE = re.compile(r"(\d*):(.*\n)")
 
 
 @dataclass(frozen=True)
 class Conflict:
-    """Lines that both sides changed. Each line ends with a newline."""
+    """Lines that both sides changed, and the merged lines up to the next conflict."""
 
-    mine: str
-    theirs: str
+    mine: list[Line]
+    theirs: list[Line]
+    following: list[Line]
 
 
 @dataclass(frozen=True)
 class Merge:
-    """Merged lines, with a `Conflict` between each two strings."""
+    leading: list[Line]
+    conflicts: list[Conflict]
 
-    segments: list[str | Conflict]
-
-    @property
-    def has_conflicts(self) -> bool:
-        return len(self.segments) > 1
-
-    def build_text(self, resolution: Resolution) -> str:
-        """Join the segments, taking the side that `resolution` names from each conflict."""
-        parts = [
-            segment if isinstance(segment, str) else _choose_side(segment, resolution)
-            for segment in self.segments
-        ]
-        return "".join(parts).removesuffix("\n")
+    def select_lines(self, resolution: Resolution) -> list[Line]:
+        """Take the side that `resolution` names from each conflict."""
+        lines = list(self.leading)
+        for conflict in self.conflicts:
+            lines += conflict.mine if resolution == "mine" else conflict.theirs
+            lines += conflict.following
+        return lines
 
 
-def merge_texts(base: str | None, mine: str, theirs: str) -> Merge:
-    """Merge the changes of both sides. With no `base`, every difference is a conflict."""
-    if base == theirs or mine == theirs:
-        return Merge([mine + "\n"])
-    if base == mine:
-        return Merge([theirs + "\n"])
-    # Fountain's page break is a run of "=", so the markers must be longer than any in the text.
-    run_lengths = [len(run) for run in re.findall(r"^[<=>]+", f"{mine}\n{theirs}", re.MULTILINE)]
-    marker_size = max([_MIN_MARKER_SIZE, *run_lengths]) + 1
-    # The added newline keeps a line appended at the end from changing the line before it.
-    output = run_git(
-        ["merge-file", "--stdout", f"--marker-size={marker_size}"],
-        [mine + "\n", "" if base is None else base + "\n", theirs + "\n"],
-        _MERGE_EXIT_CODES,
-    )
-    parts = re.split(rf"^[<=>]{{{marker_size}}}.*\n", output, flags=re.MULTILINE)
-    segments: list[str | Conflict] = [parts[0]]
-    for index in range(1, len(parts), 3):
-        segments += [Conflict(mine=parts[index], theirs=parts[index + 1]), parts[index + 2]]
-    return Merge(segments)
+def merge_lines(base_lines: list[str], mine: list[Line], theirs: list[Line]) -> Merge:
+    """Merge the changes of both sides. With no `base_lines`, every difference is a conflict."""
+    base = [Line(index, text) for index, text in enumerate(base_lines)]
+    if mine == base or join_lines(mine) == join_lines(theirs):
+        return Merge(theirs, [])
+    output = _run_merge_file({"mine": mine, "base": base, "theirs": theirs})
+    leading, *parts = [_parse_lines(part) for part in _CONFLICT_MARKER.split(output)]
+    conflicts: list[Conflict] = []
+    for index in range(0, len(parts), 3):
+        conflict = Conflict(*parts[index : index + 3])
+        if join_lines(conflict.mine) == join_lines(conflict.theirs):
+            # The sides differ in their origins only.
+            merged_lines = conflicts[-1].following if conflicts else leading
+            merged_lines += conflict.theirs + conflict.following
+        else:
+            conflicts.append(conflict)
+    return Merge(leading, conflicts)
 
 
-def _choose_side(conflict: Conflict, resolution: Resolution) -> str:
-    return conflict.mine if resolution == "mine" else conflict.theirs
+def _format_lines(lines: list[Line]) -> str:
+    return "".join([f"{'' if origin is None else origin}:{text}" for origin, text in lines])
+
+
+def _parse_lines(output: str) -> list[Line]:
+    matches = _PREFIXED_LINE.findall(output)
+    return [Line(int(origin) if origin else None, text) for origin, text in matches]
+
+
+def _run_merge_file(files: dict[str, list[Line]]) -> str:
+    with TemporaryDirectory(prefix="sceneway-merge-") as directory:
+        for file_name, lines in files.items():
+            Path(directory, file_name).write_bytes(_format_lines(lines).encode())
+        process = subprocess.run(
+            ["git", "merge-file", "--stdout", *files],
+            cwd=directory,
+            env={"PATH": os.environ["PATH"], **_ISOLATED_ENVIRONMENT},
+            capture_output=True,
+            timeout=_TIMEOUT_SECONDS,
+            check=False,
+        )
+    if process.returncode not in _EXIT_CODES:
+        raise RuntimeError(f"git merge-file exited with code {process.returncode}")
+    return process.stdout.decode()

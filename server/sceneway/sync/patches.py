@@ -29,6 +29,11 @@ def count_code_units(text: str) -> int:
     return len(text.encode(_ENCODING)) // _UNIT_SIZE
 
 
+def is_too_long(text: str) -> bool:
+    # A code point takes at most two code units, so most texts need no encoding.
+    return len(text) * 2 > MAX_SCRIPT_LENGTH and count_code_units(text) > MAX_SCRIPT_LENGTH
+
+
 def compute_checksum(text: str) -> int:
     return zlib.crc32(text.encode())
 

@@ -6,8 +6,6 @@ from sqlalchemy.orm import Session, undefer
 
 from sceneway.errors import ApiError
 from sceneway.sync.conflicts import create_copy_title, describe_conflict
-from sceneway.sync.diff import compute_patch
-from sceneway.sync.merge import Merge, merge_texts
 from sceneway.sync.models import ChangeFeed, Operation, Script
 from sceneway.sync.patches import (
     MAX_SCRIPT_LENGTH,
@@ -15,16 +13,18 @@ from sceneway.sync.patches import (
     Patch,
     apply_patches,
     compute_checksum,
-    count_code_units,
+    is_too_long,
 )
+from sceneway.sync.reconcile import MergedText, Reconciliation, Side
 from sceneway.sync.schemas import ConflictResponse, PushRequest, PushResponse
 from sceneway.sync.scripts import (
     add_revision,
     build_text,
     create_not_found_error,
     create_script,
+    find_version_with_text,
     has_version,
-    is_earlier_text,
+    list_patches,
     set_deleted,
 )
 
@@ -69,48 +69,58 @@ def _create_pushed_script(session: Session, feed: ChangeFeed, request: PushReque
 def _update_script(
     session: Session, feed: ChangeFeed, script: Script, request: PushRequest
 ) -> PushResult:
-    theirs = build_text(session, script, script.version)
-    base, mine = _rebuild_pushed_texts(session, script, request, theirs)
+    current_text = build_text(session, script, script.version)
+    base, mine, theirs = _rebuild_sides(session, script, request, current_text)
     # A whole upload always carries a title, which is not a rename.
     title = request.title if request.title and request.base_version > 0 else script.title
-    merge = _merge_within_limit(base, mine, theirs)
-    if merge.has_conflicts:
-        if request.resolution is None:
-            return describe_conflict(script, title, merge)
-        rejected_text = theirs if request.resolution == "mine" else mine
-        copy = create_script(session, feed, uuid.uuid4(), create_copy_title(title), rejected_text)
-        set_deleted(copy, bool(request.deleted))
-    merged = merge.build_text(request.resolution or "mine")
+    if request.base_version == script.version:
+        merged = MergedText(mine.text, patch_from_mine=[], patch_from_theirs=request.patch)
+    else:
+        reconciliation = Reconciliation(base, mine, theirs)
+        if reconciliation.merge.conflicts:
+            if request.resolution is None:
+                return describe_conflict(script, title, reconciliation.merge)
+            rejected = theirs if request.resolution == "mine" else mine
+            copy_title = create_copy_title(title)
+            copy = create_script(session, feed, uuid.uuid4(), copy_title, rejected.text)
+            set_deleted(copy, bool(request.deleted))
+        merged = reconciliation.resolve(request.resolution or "mine")
 
     was_deleted = script.deleted_at is not None
     # An edit outranks a deletion that was made without seeing it, in either order.
     if request.deleted:
-        is_deleted = was_deleted or (base == theirs and request.base_version > 0)
+        is_deleted = was_deleted or (base == current_text and request.base_version > 0)
     else:
-        is_deleted = was_deleted and request.deleted is None and mine == base
+        is_deleted = was_deleted and request.deleted is None and mine.text == base
 
-    is_changed = (merged, title, is_deleted) != (theirs, script.title, was_deleted)
+    is_changed = (merged.text, title, is_deleted) != (current_text, script.title, was_deleted)
     if is_changed:
-        is_exact = request.base_version == script.version
-        patch = request.patch if is_exact else compute_patch(theirs, merged)
-        add_revision(session, feed, script, theirs, merged, patch)
+        add_revision(session, feed, script, current_text, merged.text, merged.patch_from_theirs)
         script.title = title
         set_deleted(script, is_deleted)
-    return _create_response(script, compute_patch(mine, merged), is_changed)
+    return _create_response(script, merged.patch_from_mine, is_changed)
 
 
-def _rebuild_pushed_texts(
+def _rebuild_sides(
     session: Session, script: Script, request: PushRequest, current_text: str
-) -> tuple[str | None, str]:
-    """Return the common base, or None when there is none, and the device's text."""
-    if request.base_version == 0:
-        mine = _apply_pushed_patch("", request)
-        return (mine if is_earlier_text(session, script, mine) else None), mine
-    if not has_version(script, request.base_version):
-        raise _create_refusal(f"baseVersion {request.base_version} is not a stored version")
-    is_current = request.base_version == script.version
-    base = current_text if is_current else build_text(session, script, request.base_version)
-    return base, _apply_pushed_patch(base, request)
+) -> tuple[str | None, Side, Side]:
+    """Return the common base, or None when there is none, the device's side and the server's."""
+    version = request.base_version
+    if version == script.version:
+        mine = Side(_apply_pushed_patch(current_text, request), [request.patch])
+        return current_text, mine, Side(current_text, [])
+    if version == 0:
+        mine = Side(_apply_pushed_patch("", request), [])
+        earlier_version = find_version_with_text(session, script, mine.text)
+        if earlier_version is None:
+            return None, mine, Side(current_text, [])
+        base, version = mine.text, earlier_version
+    elif has_version(script, version):
+        base = build_text(session, script, version)
+        mine = Side(_apply_pushed_patch(base, request), [request.patch])
+    else:
+        raise _create_refusal(f"baseVersion {version} is not a stored version")
+    return base, mine, Side(current_text, list_patches(session, script, version, script.version))
 
 
 def _apply_pushed_patch(base: str, request: PushRequest) -> str:
@@ -118,24 +128,11 @@ def _apply_pushed_patch(base: str, request: PushRequest) -> str:
         text = apply_patches(base, [request.patch])
     except InvalidPatchError as error:
         raise _create_refusal(str(error)) from error
-    if _is_too_long(text):
+    if is_too_long(text):
         raise _create_refusal(f"The text exceeds {MAX_SCRIPT_LENGTH} UTF-16 code units")
     if compute_checksum(text) != request.checksum:
         raise _create_refusal(f"checksum {request.checksum} does not match the patched text")
     return text
-
-
-def _merge_within_limit(base: str | None, mine: str, theirs: str) -> Merge:
-    """When both sides' edits together are too long, the writer chooses one whole side."""
-    merge = merge_texts(base, mine, theirs)
-    if _is_too_long(merge.build_text("mine")) or _is_too_long(merge.build_text("theirs")):
-        return merge_texts(None, mine, theirs)
-    return merge
-
-
-def _is_too_long(text: str) -> bool:
-    # A code point takes at most two code units, so most texts need no encoding.
-    return len(text) * 2 > MAX_SCRIPT_LENGTH and count_code_units(text) > MAX_SCRIPT_LENGTH
 
 
 def _create_refusal(reason: str) -> ApiError:

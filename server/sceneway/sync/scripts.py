@@ -36,33 +36,35 @@ def has_version(script: Script, version: int) -> bool:
     return script.first_version <= version <= script.version
 
 
+def list_patches(session: Session, script: Script, start: int, end: int) -> list[Patch]:
+    """Return the patches that lead from version `start` to version `end`, forward or back."""
+    is_forward = start <= end
+    query = (
+        select(Revision.patch if is_forward else Revision.inverse_patch)
+        .where(
+            Revision.script_id == script.id,
+            Revision.version.between(min(start, end) + 1, max(start, end)),
+        )
+        .order_by(Revision.version if is_forward else Revision.version.desc())
+    )
+    return list(session.scalars(query))
+
+
 def build_text(session: Session, script: Script, version: int) -> str:
     """Return the text at a version for which `has_version` holds."""
-    checkpoint_version = script.checkpoint_version
-    if version >= checkpoint_version:
-        query = (
-            select(Revision.patch)
-            .where(Revision.version > checkpoint_version, Revision.version <= version)
-            .order_by(Revision.version)
-        )
-    else:
-        query = (
-            select(Revision.inverse_patch)
-            .where(Revision.version > version, Revision.version <= checkpoint_version)
-            .order_by(Revision.version.desc())
-        )
-    patches = session.scalars(query.where(Revision.script_id == script.id))
+    patches = list_patches(session, script, script.checkpoint_version, version)
     return apply_patches(script.checkpoint_text, patches)
 
 
-def is_earlier_text(session: Session, script: Script, text: str) -> bool:
+def find_version_with_text(session: Session, script: Script, text: str) -> int | None:
     version = session.scalar(
         select(Revision.version)
         .where(Revision.script_id == script.id, Revision.checksum == compute_checksum(text))
         .order_by(Revision.version.desc())
         .limit(1)
     )
-    return version is not None and build_text(session, script, version) == text
+    is_found = version is not None and build_text(session, script, version) == text
+    return version if is_found else None
 
 
 def set_deleted(script: Script, is_deleted: bool) -> None:
