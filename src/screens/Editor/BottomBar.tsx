@@ -22,8 +22,8 @@ export function BottomBar({
   onFind,
 }: Props): ReactElement {
   const { t } = useTranslation('editor');
-  const pageNumber = useEditorState(state =>
-    pageMap?.getPageNumber(state.scrollOffset),
+  const pageNumber = useEditorState(
+    state => pageMap?.getPageNumber(state.scrollOffset) ?? 1,
   );
 
   return (
