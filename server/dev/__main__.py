@@ -22,6 +22,16 @@ from sceneway.config import Settings
 from sceneway.database import create_database_engine
 
 
+def list_stand_in_notices(settings: Settings) -> list[str]:
+    notices = [
+        "Mail: a local SMTP sink that prints each sign-in link",
+        "Billing: a fake store that charges nothing",
+    ]
+    if settings.llm_base_url is None:
+        notices.append("AI: fixed stand-in text (set LLM_BASE_URL and LLM_MODEL for a real model)")
+    return notices
+
+
 def prepare_database(settings: Settings) -> None:
     if shutil.which("git") is None:
         raise SystemExit("git is not on PATH. The server merges scripts with it.")
@@ -38,6 +48,8 @@ def prepare_database(settings: Settings) -> None:
         seed_test_logins(session)
     for login in TEST_LOGINS:
         print(f"Test login ({login.tier}): {login.email} / {login.password}")
+    for notice in list_stand_in_notices(settings):
+        print(notice)
 
 
 def drop_data(settings: Settings) -> None:

@@ -2,6 +2,7 @@
 
 import email
 import email.policy
+import os
 import re
 
 from aiosmtpd.controller import Controller
@@ -54,6 +55,8 @@ class SinkHandler:
             ReceivedMail(to=recipient, subject=message["Subject"], text=text, link=link)
         )
         print(f"Sign-in link for {recipient}: {link}", flush=True)
+        if preview_url := os.environ.get("PREVIEW_URL"):
+            print(f"In the preview: {preview_url}/#sceneway://sign-in?{link.partition('#')[2]}")
         return "250 OK"
 
 

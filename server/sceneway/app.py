@@ -1,5 +1,7 @@
 """The application factory."""
 
+import logging
+
 from apiflask import APIBlueprint, APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -48,6 +50,8 @@ def create_app(
     settings: Settings, services: Services, *, use_message_queue: bool = True
 ) -> APIFlask:
     """Create the server. Socket.IO's test client needs `use_message_queue=False`."""
+    # At INFO level httpx logs each URL, and Google's URLs hold purchase tokens.
+    logging.getLogger("httpx").setLevel(logging.WARNING)
     app = create_api()
     app.config["MAX_CONTENT_LENGTH"] = settings.max_request_bytes
     app.extensions["settings"] = settings

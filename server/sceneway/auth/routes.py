@@ -20,7 +20,15 @@ from sceneway.context import get_settings
 from sceneway.database import get_session
 from sceneway.rate_limits import enforce_rate_limit
 
+MAX_BODY_BYTES = 16 * 1024
+
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth", template_folder="templates")
+
+
+@blueprint.before_request
+def limit_body_size() -> None:
+    """These routes need no sign-in, so they do not get the limit that uploads need."""
+    request.max_content_length = MAX_BODY_BYTES
 
 
 @blueprint.post("/signin")

@@ -102,3 +102,7 @@ def test_attempts_are_limited_per_client(client):
     statuses = [sign_in(client, f"{index}@sceneway.test").status_code for index in range(7)]
 
     assert statuses == [200] * 6 + [429]
+
+
+def test_oversized_body_is_refused(client):
+    assert sign_in(client, password="x" * 20_000).status_code == 413

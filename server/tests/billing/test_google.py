@@ -1,3 +1,4 @@
+import logging
 from dataclasses import replace
 from datetime import timedelta
 
@@ -228,3 +229,13 @@ def test_refund_of_an_earlier_order_keeps_pro(device, store, get_tier):
     apply_google_refunds()
 
     assert get_tier() == "pro"
+
+
+def test_client_does_not_log_the_purchase_token(device, caplog):
+    caplog.set_level(logging.INFO)
+
+    send_receipt(device)
+
+    # The loopback store's own access log is Werkzeug's.
+    messages = [record.getMessage() for record in caplog.records if record.name != "werkzeug"]
+    assert TOKEN not in "".join(messages)

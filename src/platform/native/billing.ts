@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import StoreBilling from '../../../modules/store-billing/src/NativeStoreBilling';
+import StoreBilling from 'store-billing';
 import type { Billing, PlanId } from '../billing';
 
 const PLAN_IDS: PlanId[] = ['monthly', 'yearly'];
