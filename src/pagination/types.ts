@@ -1,5 +1,5 @@
 /** All lengths are in points, measured from the top left corner of the page. */
-import type { TextRun } from '../fountain';
+import type { ElementType, TextRun } from '../fountain';
 
 export type PaperSize = 'letter' | 'a4';
 
@@ -15,14 +15,7 @@ export interface LayoutOptions {
 export type { TextRun };
 
 export type LineKind =
-  | 'sceneHeading'
-  | 'action'
-  | 'character'
-  | 'parenthetical'
-  | 'dialogue'
-  | 'transition'
-  | 'centered'
-  | 'lyric'
+  | Exclude<ElementType, 'pageBreak' | 'section' | 'synopsis' | 'note'>
   | 'more'
   | 'continuedCharacter'
   | 'sceneNumber'
