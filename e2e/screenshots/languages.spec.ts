@@ -17,7 +17,7 @@ test('Languages and keyboard', async ({ device, page, capture }) => {
     .evaluate(heading => heading.scrollIntoView());
   await capture('languages-guide');
 
-  await page.getByText(/^Every script works/).scrollIntoViewIfNeeded();
+  await page.getByText(/^Any language works/).scrollIntoViewIfNeeded();
   await capture('languages-system-keyboard');
 });
 

@@ -1,7 +1,7 @@
 export const languages = {
   title: 'Languages and keyboard',
   intro:
-    'Write in any language with your phone’s own keyboards. For five Indian languages you can also type in English letters, and Sceneway writes the script. It works offline.',
+    'Write in any language with your phone’s own keyboards. For five Indian languages you can also type in English letters, and Sceneway converts each word. It works offline.',
   names: {
     en: 'English',
     ta: 'Tamil',
@@ -67,7 +67,7 @@ export const languages = {
       change: 'While you write, hold the space bar to change languages.',
     },
     footer:
-      'Every script works, including right-to-left ones such as Arabic and Hebrew. Menu names differ a little between phones.',
+      'Any language works, including right-to-left ones such as Arabic and Hebrew. Menu names differ a little between phones.',
   },
   toggle: {
     label: '{{language}} typing',

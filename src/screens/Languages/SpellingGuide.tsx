@@ -48,7 +48,7 @@ export function SpellingGuide({ language }: Props): ReactElement {
                 <Text color="accent" style={styles.latin}>
                   {latin}
                 </Text>
-                <Text variant="headline" weight="500" style={styles.word}>
+                <Text variant="headline" style={styles.word}>
                   {word}
                 </Text>
               </View>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
   languages: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   examples: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  example: { flexGrow: 1, minWidth: '45%' },
+  example: { flexGrow: 1, flexBasis: '45%' },
   latin: { fontFamily: scriptFonts.bold },
   word: { lineHeight: 28 },
 });
