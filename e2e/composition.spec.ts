@@ -15,7 +15,10 @@ for (const { language, name, words, direction } of WRITING_SAMPLES) {
     await expect(editor.getLine(name)).toHaveCSS('text-align', 'center');
   });
 
-  test(`${language}: composed dialogue is written once and saved`, async ({ device, page }) => {
+  test(`${language}: composed dialogue is written once and saved`, async ({
+    device,
+    page,
+  }) => {
     const editor = await openNewScript(device, `@${name}\n`);
 
     await editor.compose(words[0]);
@@ -28,7 +31,9 @@ for (const { language, name, words, direction } of WRITING_SAMPLES) {
     await expect(editor.getLine(words[0])).toHaveCSS('direction', direction);
   });
 
-  test(`${language}: switching the element mid-composition keeps the word once`, async ({ device }) => {
+  test(`${language}: switching the element mid-composition keeps the word once`, async ({
+    device,
+  }) => {
     const editor = await openNewScript(device, 'Rain.\n\n');
     await editor.startComposition([name.slice(0, 2), name]);
 

@@ -1,10 +1,15 @@
+import { generateText } from './support/ai';
 import { openNewScript } from './support/editor';
 import { expect, test, type Device } from './support/fixtures';
 import { enableLanguages, openLanguages } from './support/languages';
 
 const CUE = 'NILA\n';
 
-async function openDialogue(device: Device, languageNames = ['Tamil'], text = '') {
+async function openDialogue(
+  device: Device,
+  languageNames = ['Tamil'],
+  text = '',
+) {
   const editor = await openNewScript(device, text);
   await enableLanguages(device, languageNames);
   await editor.type(CUE);
@@ -24,7 +29,9 @@ for (const [language, latin, expected] of [
   ['Malayalam', 'Enikku malayalam ariyilla.', 'എനിക്ക് മലയാളം അറിയില്ല.'],
   ['Hindi', 'Kya haal hai?', 'क्या हाल है?'],
 ]) {
-  test(`${language} dialogue is typed in Latin letters, offline`, async ({ device }) => {
+  test(`${language} dialogue is typed in Latin letters, offline`, async ({
+    device,
+  }) => {
     const editor = await openNewScript(device);
     await device.goOffline();
     await enableLanguages(device, [language]);
@@ -35,7 +42,9 @@ for (const [language, latin, expected] of [
   });
 }
 
-test('the strip shows five candidates and the Latin word', async ({ device }) => {
+test('the strip shows five candidates and the Latin word', async ({
+  device,
+}) => {
   const editor = await openDialogue(device);
 
   await editor.type('vanakkam');
@@ -45,12 +54,19 @@ test('the strip shows five candidates and the Latin word', async ({ device }) =>
   await editor.expectText(`${CUE}vanakkam`);
 });
 
-test('typing that outruns the word list keeps every word in order', async ({ device, page }) => {
+test('typing that outruns the word list keeps every word in order', async ({
+  device,
+  page,
+}) => {
   let releaseWordList = () => {};
   const isReleased = new Promise<void>(resolve => (releaseWordList = resolve));
-  await page.route('**/ta.bin', route => isReleased.then(() => route.continue()));
+  await page.route('**/ta.bin', route =>
+    isReleased.then(() => route.continue()),
+  );
   const editor = await openDialogue(device);
-  await editor.type('naan nee avan aval amma appa akka thambi mazhai veedu oru.\nRain.');
+  await editor.type(
+    'naan nee avan aval amma appa akka thambi mazhai veedu oru.\nRain.',
+  );
 
   releaseWordList();
 
@@ -59,7 +75,10 @@ test('typing that outruns the word list keeps every word in order', async ({ dev
   );
 });
 
-test('words that the keyboard composes are converted', async ({ device, page }) => {
+test('words that the keyboard composes are converted', async ({
+  device,
+  page,
+}) => {
   const editor = await openDialogue(device);
 
   for (const word of ['romba', 'nandri']) {
@@ -70,7 +89,27 @@ test('words that the keyboard composes are converted', async ({ device, page }) 
   await editor.expectText(`${CUE}ரொம்ப நன்றி `);
 });
 
-test('Backspace restores the Latin word, and Space then keeps it', async ({ device }) => {
+test('typing during an AI stream is converted, and the stream is not', async ({
+  device,
+}) => {
+  const editor = await openDialogue(device);
+  await editor.type('vaa.');
+  await generateText(device, { prompt: '[slow]' });
+  await expect(editor.getLine('He reads')).toBeVisible();
+
+  await editor.moveCaretAfter('வா.');
+  await editor.type(' romba nandri.');
+
+  await expect
+    .poll(() => editor.getText(), { timeout: 30_000 })
+    .toMatch(
+      /^NILA\nவா\. ரொம்ப நன்றி\.\n\nHe reads her ticket[^]*stutter and hold\.$/,
+    );
+});
+
+test('Backspace restores the Latin word, and Space then keeps it', async ({
+  device,
+}) => {
   const editor = await openDialogue(device);
   await editor.type('Amma ');
   await editor.expectText(`${CUE}அம்மா `);
@@ -122,14 +161,20 @@ test('one tap switches to Latin and back', async ({ device, page }) => {
 test('a long press goes to the next language', async ({ device, page }) => {
   const editor = await openDialogue(device, ['Hindi', 'Tamil']);
 
-  await page.getByRole('switch', { name: 'Tamil typing' }).click({ delay: 800 });
-  await expect(page.getByRole('switch', { name: 'Hindi typing' })).toBeChecked();
+  await page
+    .getByRole('switch', { name: 'Tamil typing' })
+    .click({ delay: 800 });
+  await expect(
+    page.getByRole('switch', { name: 'Hindi typing' }),
+  ).toBeChecked();
   await editor.type('kya?');
 
   await editor.expectText(`${CUE}क्या?`);
 });
 
-test('with Everything, a cue typed in capitals stays a cue', async ({ device }) => {
+test('with Everything, a cue typed in capitals stays a cue', async ({
+  device,
+}) => {
   const editor = await openWithEverything(device);
 
   await editor.type('MEERA\nvaa.');
@@ -137,7 +182,9 @@ test('with Everything, a cue typed in capitals stays a cue', async ({ device }) 
   await editor.expectText('@மீரா\nவா.');
 });
 
-test('with Everything, a heading keeps its prefix and time', async ({ device }) => {
+test('with Everything, a heading keeps its prefix and time', async ({
+  device,
+}) => {
   const editor = await openWithEverything(device);
 
   await editor.type('int. veedu - night\n');
@@ -145,11 +192,16 @@ test('with Everything, a heading keeps its prefix and time', async ({ device }) 
   await editor.expectText('INT. வீடு - NIGHT\n\n');
 });
 
-test('a word list that fails to load leaves the words as typed', async ({ device, page }) => {
+test('a word list that fails to load leaves the words as typed', async ({
+  device,
+  page,
+}) => {
   await page.route('**/ta.bin', route => route.abort());
   const editor = await openDialogue(device);
 
-  await expect(page.getByText(/Couldn’t load the Tamil word list/)).toBeVisible();
+  await expect(
+    page.getByText(/Couldn’t load the Tamil word list/),
+  ).toBeVisible();
   await editor.type('vanakkam.');
 
   await editor.expectText(`${CUE}vanakkam.`);
@@ -165,7 +217,10 @@ test('the Account row names the languages', async ({ device, page }) => {
   await expect(page.getByText('English · தமிழ்')).toBeVisible();
 });
 
-test('the spelling guide shows the candidates of a word', async ({ device, page }) => {
+test('the spelling guide shows the candidates of a word', async ({
+  device,
+  page,
+}) => {
   await openNewScript(device);
   await openLanguages(device);
   await page.getByRole('switch', { name: 'Malayalam' }).click();

@@ -74,7 +74,10 @@ for (const { language, name, location, words } of SAMPLES) {
       await editor.expectText(script.replace(words[0], name));
     });
 
-    test('statistics list the character and the location', async ({ device, page }) => {
+    test('statistics list the character and the location', async ({
+      device,
+      page,
+    }) => {
       await openNewScript(device, script);
 
       await device.tapButton('Script menu');
@@ -104,7 +107,10 @@ for (const { language, name, location, words } of SAMPLES) {
   });
 }
 
-test('the Library sorts titles in the order of their script', async ({ device, page }) => {
+test('the Library sorts titles in the order of their script', async ({
+  device,
+  page,
+}) => {
   const sortedTitles = ['கடல்', 'மழை', 'வீடு'];
   await signInWithTitles(device, ['மழை', 'கடல்', 'வீடு']);
 
@@ -114,7 +120,10 @@ test('the Library sorts titles in the order of their script', async ({ device, p
   await expect(getScriptTitles(page)).toHaveText(sortedTitles);
 });
 
-test('Find matches a canonically equivalent spelling', async ({ device, page }) => {
+test('Find matches a canonically equivalent spelling', async ({
+  device,
+  page,
+}) => {
   const editor = await openNewScript(device, 'கொஞ்சம்'.normalize('NFD'));
   await editor.hideKeyboard();
   await device.tapButton('Find and replace');

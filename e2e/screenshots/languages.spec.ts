@@ -22,7 +22,10 @@ test('Languages and keyboard', async ({ device, page, capture }) => {
 });
 
 test('phonetic typing', async ({ device, page, capture }) => {
-  const editor = await openNewScript(device, 'INT. SLEEPER CAR - NIGHT\n\nBlue light. MEERA writes on her knee.\n\nCONDUCTOR\nThat berth was sold twice.\n\n');
+  const editor = await openNewScript(
+    device,
+    'INT. SLEEPER CAR - NIGHT\n\nBlue light. MEERA writes on her knee.\n\nCONDUCTOR\nThat berth was sold twice.\n\n',
+  );
   await enableLanguages(device, ['Tamil']);
   await editor.type('MEERA\nNaan iranga maatten');
   await expect(editor.suggestions.first()).toHaveText('மாட்டேன்');
@@ -45,6 +48,9 @@ test('a word list that fails to load', async ({ device, page, capture }) => {
 });
 
 test('right-to-left dialogue', async ({ device, capture }) => {
-  await openNewScript(device, '.داخلي. القطار - ليل\n\nليلى تكتب على ركبتها بينما ينام الركاب.\n\n@ليلى\n(بهدوء)\nلن أنزل في المحطة 12.\n\n@דנה\nחדר 12, עכשיו!');
+  await openNewScript(
+    device,
+    '.داخلي. القطار - ليل\n\nليلى تكتب على ركبتها بينما ينام الركاب.\n\n@ليلى\n(بهدوء)\nلن أنزل في المحطة 12.\n\n@דנה\nחדר 12, עכשיו!',
+  );
   await capture('editor-right-to-left');
 });

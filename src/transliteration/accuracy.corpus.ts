@@ -5,18 +5,28 @@ import path from 'node:path';
 /** Returns the rank of each row's native word among its candidates, or -1. */
 function rankCorpus(language: string): number[] {
   const rows = readFileSync(
-    path.join(String(process.env.CORPUS_DIRECTORY), 'transliteration', `${language}.csv`),
+    path.join(
+      String(process.env.CORPUS_DIRECTORY),
+      'transliteration',
+      `${language}.csv`,
+    ),
     'utf8',
   )
     .trim()
     .split(/\r?\n/)
     .map(row => row.split(','));
-  const lines = execFileSync('npm', ['run', '-s', 'transliterate:words', '--', language], {
-    input: rows.map(([latin]) => latin).join('\n'),
-    encoding: 'utf8',
-    maxBuffer: Infinity,
-  }).split('\n');
-  return rows.map(([, word], index) => lines[index].split('\t').indexOf(word.normalize('NFC')));
+  const lines = execFileSync(
+    'npm',
+    ['run', '-s', 'transliterate:words', '--', language],
+    {
+      input: rows.map(([latin]) => latin).join('\n'),
+      encoding: 'utf8',
+      maxBuffer: Infinity,
+    },
+  ).split('\n');
+  return rows.map(([, word], index) =>
+    lines[index].split('\t').indexOf(word.normalize('NFC')),
+  );
 }
 
 function getAccuracy(ranks: number[], candidateCount: number): number {
@@ -34,14 +44,17 @@ test.each([
   ['kn', 50, 65],
   ['ml', 45, 60],
   ['hi', 35, 55],
-])('%s: top-1 accuracy is at least %d, top-5 at least %d', (language, top1, top5) => {
-  const ranks = rankCorpus(language);
-  // Rules and weights are developed on the first, third, … rows only.
-  const heldOutRanks = ranks.filter((_, index) => index % 2 === 1);
-  process.stdout.write(
-    `${language}: all rows ${formatAccuracy(ranks)}, held-out rows ${formatAccuracy(heldOutRanks)}\n`,
-  );
+])(
+  '%s: top-1 accuracy is at least %d, top-5 at least %d',
+  (language, top1, top5) => {
+    const ranks = rankCorpus(language);
+    // Rules and weights are developed on the first, third, … rows only.
+    const heldOutRanks = ranks.filter((_, index) => index % 2 === 1);
+    process.stdout.write(
+      `${language}: all rows ${formatAccuracy(ranks)}, held-out rows ${formatAccuracy(heldOutRanks)}\n`,
+    );
 
-  expect(getAccuracy(ranks, 1)).toBeGreaterThanOrEqual(top1);
-  expect(getAccuracy(ranks, 5)).toBeGreaterThanOrEqual(top5);
-});
+    expect(getAccuracy(ranks, 1)).toBeGreaterThanOrEqual(top1);
+    expect(getAccuracy(ranks, 5)).toBeGreaterThanOrEqual(top5);
+  },
+);

@@ -2,27 +2,43 @@ import { StateEffect } from '@codemirror/state';
 import fc from 'fast-check';
 import type { PhoneticScope } from '../../../phonetic/protocol';
 import { TestEditor } from '../testing/TestEditor';
-import { chooseReplacement, phoneticField, receiveMessage } from './phoneticField';
+import {
+  chooseReplacement,
+  phoneticField,
+  receiveMessage,
+} from './phoneticField';
 import { findReplaceableWord, replaceWord } from './replaceWord';
 
-const WORDS: Record<string, string> = { vaa: 'வா', po: 'போ', nila: 'நிலா', amma: 'அம்மா' };
+const WORDS: Record<string, string> = {
+  vaa: 'வா',
+  po: 'போ',
+  nila: 'நிலா',
+  amma: 'அம்மா',
+};
 
 /** An editor whose host knows `WORDS`, has nothing for "zzz" and gives ஃ for the rest. */
 class PhoneticEditor extends TestEditor {
   constructor(markedText: string, scope: PhoneticScope = 'dialogue') {
     super(markedText);
     this.run(() => ({ effects: StateEffect.appendConfig.of(phoneticField) }));
-    this.run(() => ({ effects: receiveMessage.of({ type: 'configure', scope }) }));
+    this.run(() => ({
+      effects: receiveMessage.of({ type: 'configure', scope }),
+    }));
   }
 
   answerLookups() {
     const { activeWord, committedWords } = this.state.field(phoneticField);
-    for (const word of [...committedWords, ...(activeWord ? [activeWord] : [])]) {
+    for (const word of [
+      ...committedWords,
+      ...(activeWord ? [activeWord] : []),
+    ]) {
       const latin = word.latin.toLowerCase();
       const candidates = latin === 'zzz' ? [] : [WORDS[latin] ?? 'ஃ'];
-      this.run(() => ({ effects: receiveMessage.of({ type: 'candidates', latin, candidates }) }));
+      this.run(() => ({
+        effects: receiveMessage.of({ type: 'candidates', latin, candidates }),
+      }));
     }
-    for (let word; (word = findReplaceableWord(this.state)); ) {
+    for (let word; (word = findReplaceableWord(this.state));) {
       const spec = replaceWord(this.state, word);
       this.run(() => spec);
     }
@@ -36,43 +52,64 @@ class PhoneticEditor extends TestEditor {
   }
 
   insert(text: string, userEvent: string) {
-    return this.run(state => ({ ...state.replaceSelection(text), userEvent })).answerLookups();
+    return this.run(state => ({
+      ...state.replaceSelection(text),
+      userEvent,
+    })).answerLookups();
   }
 
   pressBackspace(userEvent = 'delete.backward') {
     const { head } = this.state.selection.main;
-    return this.run(() => ({ changes: { from: head - 1, to: head }, userEvent })).answerLookups();
+    return this.run(() => ({
+      changes: { from: head - 1, to: head },
+      userEvent,
+    })).answerLookups();
   }
 
   tapCandidate(word: string) {
-    return this.run(() => ({ effects: chooseReplacement.of(`${word} `) })).answerLookups();
+    return this.run(() => ({
+      effects: chooseReplacement.of(`${word} `),
+    })).answerLookups();
   }
 }
 
-const openDialogue = (dialogue = '|') => new PhoneticEditor(`@RAVI\n${dialogue}`);
+const openDialogue = (dialogue = '|') =>
+  new PhoneticEditor(`@RAVI\n${dialogue}`);
 const openEverything = (text = '|') => new PhoneticEditor(text, 'everything');
 
 describe('committing', () => {
-  test.each([' ', '.', ',', '?', '!', '…', '-', '\n'])('%j commits the word', key => {
-    expect(openDialogue().typeSlowly(`vaa${key}`).text).toContain(`\nவா${key}`);
-  });
+  test.each([' ', '.', ',', '?', '!', '…', '-', '\n'])(
+    '%j commits the word',
+    key => {
+      expect(openDialogue().typeSlowly(`vaa${key}`).text).toContain(
+        `\nவா${key}`,
+      );
+    },
+  );
 
   test('the word stays in Latin until it is finished', () => {
     expect(openDialogue().typeSlowly('vaa').markedText).toBe('@RAVI\nvaa|');
   });
 
   test('words that arrive in one input event are all committed', () => {
-    expect(openDialogue().insert('amma vaa ', 'input.type').markedText).toBe('@RAVI\nஅம்மா வா |');
+    expect(openDialogue().insert('amma vaa ', 'input.type').markedText).toBe(
+      '@RAVI\nஅம்மா வா |',
+    );
   });
 
   test('a word that was corrected with Backspace is committed', () => {
-    const editor = openDialogue().typeSlowly('pos').pressBackspace().typeSlowly(' ');
+    const editor = openDialogue()
+      .typeSlowly('pos')
+      .pressBackspace()
+      .typeSlowly(' ');
 
     expect(editor.text).toBe('@RAVI\nபோ ');
   });
 
   test('a word in emphasis or brackets is committed', () => {
-    expect(openDialogue().typeSlowly('*vaa* (po)').text).toBe('@RAVI\n*வா* (போ)');
+    expect(openDialogue().typeSlowly('*vaa* (po)').text).toBe(
+      '@RAVI\n*வா* (போ)',
+    );
   });
 
   test('a late answer follows an edit before the word', () => {
@@ -90,20 +127,37 @@ describe('committing', () => {
   });
 
   test('the text does not depend on when the host answers', () => {
-    const pieces = fc.constantFrom('vaa', 'Po', 'zzz', '7', ' ', ' ', '. ', ', ', '-', '.');
+    const pieces = fc.constantFrom(
+      'vaa',
+      'Po',
+      'zzz',
+      '7',
+      ' ',
+      ' ',
+      '. ',
+      ', ',
+      '-',
+      '.',
+    );
     fc.assert(
-      fc.property(fc.array(pieces, { maxLength: 12 }), fc.infiniteStream(fc.boolean()), (parts, answers) => {
-        const keys = parts.join('');
-        const editor = openDialogue();
-        for (const key of keys) {
-          editor.type(key);
-          if (answers.next().value) {
-            editor.answerLookups();
+      fc.property(
+        fc.array(pieces, { maxLength: 12 }),
+        fc.infiniteStream(fc.boolean()),
+        (parts, answers) => {
+          const keys = parts.join('');
+          const editor = openDialogue();
+          for (const key of keys) {
+            editor.type(key);
+            if (answers.next().value) {
+              editor.answerLookups();
+            }
           }
-        }
 
-        expect(editor.answerLookups().markedText).toBe(openDialogue().typeSlowly(keys).markedText);
-      }),
+          expect(editor.answerLookups().markedText).toBe(
+            openDialogue().typeSlowly(keys).markedText,
+          );
+        },
+      ),
       { seed: 1, numRuns: 200 },
     );
   });
@@ -138,11 +192,15 @@ describe('text that stays as typed', () => {
   });
 
   test('pasted text', () => {
-    expect(openDialogue().insert('amma vaa ', 'input.paste').text).toBe('@RAVI\namma vaa ');
+    expect(openDialogue().insert('amma vaa ', 'input.paste').text).toBe(
+      '@RAVI\namma vaa ',
+    );
   });
 
   test('action, cues and parentheticals, in the dialogue scope', () => {
-    const editor = new PhoneticEditor('|').typeSlowly('Rain falls.\nNILA\n(very low)\nvaa.');
+    const editor = new PhoneticEditor('|').typeSlowly(
+      'Rain falls.\nNILA\n(very low)\nvaa.',
+    );
 
     expect(editor.text).toBe('Rain falls.\n\nNILA\n(very low)\nவா.');
   });
@@ -150,15 +208,21 @@ describe('text that stays as typed', () => {
 
 describe('Backspace after a commit', () => {
   test.each([' ', '.', '\n'])('restores the Latin word after %j', key => {
-    expect(openDialogue().typeSlowly(`Vaa${key}`).pressBackspace().markedText).toBe('@RAVI\nVaa|');
+    expect(
+      openDialogue().typeSlowly(`Vaa${key}`).pressBackspace().markedText,
+    ).toBe('@RAVI\nVaa|');
   });
 
   test('restores it when Android reports the key as input', () => {
-    expect(openDialogue().typeSlowly('vaa ').pressBackspace('input.type').text).toBe('@RAVI\nvaa');
+    expect(
+      openDialogue().typeSlowly('vaa ').pressBackspace('input.type').text,
+    ).toBe('@RAVI\nvaa');
   });
 
   test('restores it before the host has answered', () => {
-    expect(openDialogue().type('vaa ').pressBackspace().text).toBe('@RAVI\nvaa');
+    expect(openDialogue().type('vaa ').pressBackspace().text).toBe(
+      '@RAVI\nvaa',
+    );
   });
 
   test('restores it after a tapped candidate', () => {
@@ -168,13 +232,26 @@ describe('Backspace after a commit', () => {
   });
 
   test('a restored word is converted once it is changed', () => {
-    const editor = openDialogue().typeSlowly('amm ').pressBackspace().typeSlowly('a ');
+    const editor = openDialogue()
+      .typeSlowly('amm ')
+      .pressBackspace()
+      .typeSlowly('a ');
 
     expect(editor.text).toBe('@RAVI\nஅம்மா ');
   });
 
+  test('keeps text that was streamed in after the word', () => {
+    const editor = openDialogue().typeSlowly('vaa ');
+    editor.run(state => state.replaceSelection('Streamed.'));
+
+    expect(editor.pressBackspace().text).toBe('@RAVI\nவா Streamed');
+  });
+
   test('only deletes once the writer has typed on', () => {
-    const editor = openDialogue().typeSlowly('vaa p').pressBackspace().pressBackspace();
+    const editor = openDialogue()
+      .typeSlowly('vaa p')
+      .pressBackspace()
+      .pressBackspace();
 
     expect(editor.text).toBe('@RAVI\nவா');
   });
@@ -212,12 +289,16 @@ describe('the scope "everything"', () => {
   });
 
   test('a cue keeps its extension in English', () => {
-    const editor = openEverything().choose('character').typeSlowly('nila (v.o.)\nvaa.');
+    const editor = openEverything()
+      .choose('character')
+      .typeSlowly('nila (v.o.)\nvaa.');
 
     expect(editor.text).toBe('@நிலா (V.O.)\nவா.');
   });
 
   test('a cue stays a cue when the answer comes after its dialogue', () => {
-    expect(openEverything().type('NILA\nvaa.').answerLookups().text).toBe('@நிலா\nவா.');
+    expect(openEverything().type('NILA\nvaa.').answerLookups().text).toBe(
+      '@நிலா\nவா.',
+    );
   });
 });

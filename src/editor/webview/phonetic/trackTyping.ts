@@ -1,4 +1,4 @@
-import type { Transaction } from '@codemirror/state';
+import { Transaction } from '@codemirror/state';
 import type { PhoneticScope } from '../../../phonetic/protocol';
 import {
   mapCommittedWords,
@@ -11,6 +11,8 @@ import { commitWord, type PhoneticState } from './phoneticState';
 
 /** The user event of the transactions that apply a replacement. */
 export const REPLACE_EVENT = 'input.complete.phonetic';
+
+const ONLY_DELIMITER = /^(?:\n*|.)$/;
 
 /** Returns the inserted text and the offset of the first change. */
 function getInsertion({ changes, newDoc }: Transaction): {
@@ -31,6 +33,23 @@ function isBackspace(transaction: Transaction, insertedText: string): boolean {
     insertedText === '' &&
     (transaction.isUserEvent('delete.backward') ||
       transaction.isUserEvent('input.type'))
+  );
+}
+
+/** Whether `transaction` deletes the one delimiter that committed the last word. */
+function deletesDelimiter(
+  { isAfterCommit, committedWords }: PhoneticState,
+  { startState, newDoc }: Transaction,
+): boolean {
+  const lastWord = committedWords[committedWords.length - 1];
+  return (
+    isAfterCommit &&
+    lastWord !== undefined &&
+    newDoc.length === startState.doc.length - 1 &&
+    // Streamed or synced text can have arrived between the word and the caret.
+    ONLY_DELIMITER.test(
+      startState.sliceDoc(lastWord.to, startState.selection.main.head),
+    )
   );
 }
 
@@ -133,7 +152,7 @@ function trackChanges(
 ): PhoneticState {
   const { from, text: insertedText } = getInsertion(transaction);
   const isDeletion = isBackspace(transaction, insertedText);
-  if (isDeletion && previous.isAfterCommit) {
+  if (isDeletion && deletesDelimiter(previous, transaction)) {
     return restoreLastWord(previous, transaction);
   }
 
@@ -169,18 +188,15 @@ function trackChanges(
           Math.max(0, from - 1),
           scope,
         )
-      : mapped;
+      : { ...mapped, isAfterCommit: false };
   }
   if (isTyped) {
     return trackTypedText(mapped, transaction, from, scope);
   }
-  const isCommitIntact =
-    mapped.committedWords.length > 0 &&
-    (transaction.isUserEvent(REPLACE_EVENT) ||
-      !['input', 'delete', 'undo', 'redo'].some(event =>
-        transaction.isUserEvent(event),
-      ));
-  return { ...mapped, isAfterCommit: previous.isAfterCommit && isCommitIntact };
+  const isWriterEdit =
+    transaction.annotation(Transaction.userEvent) !== undefined &&
+    !transaction.isUserEvent(REPLACE_EVENT);
+  return isWriterEdit ? { ...mapped, isAfterCommit: false } : mapped;
 }
 
 /** Returns the state after the text and selection changes of `transaction`. */
