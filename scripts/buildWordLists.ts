@@ -7,7 +7,6 @@ import {
   getWordListPath,
 } from '../src/transliteration/languages';
 import { encodeWordList } from '../src/transliteration/wordList';
-import { buildNgramModel } from './wordLists/buildNgramModel';
 import { buildWordGraph } from './wordLists/buildWordGraph';
 import { collectWords } from './wordLists/collectWords';
 
@@ -17,10 +16,10 @@ const languages = LANGUAGE_CODES.filter(
 );
 
 for (const language of languages) {
-  const frequencyClasses = collectWords(language);
+  const { frequencyClasses, model } = collectWords(language);
   const bytes = encodeWordList({
     graph: buildWordGraph(frequencyClasses, language),
-    model: buildNgramModel([...frequencyClasses.keys()], language),
+    model,
   });
   writeFileSync(
     path.join(__dirname, '../assets', getWordListPath(language)),

@@ -12,7 +12,7 @@ import {
 const MAX_ORDER = 6;
 /** Node indices, and the index after the last node, are 16-bit integers. */
 const MAX_NGRAM_COUNT = 0xffff;
-const MIN_OCCURRENCE_COUNT = 3;
+const MIN_OCCURRENCE_COUNT = 2;
 const DISCOUNT = 0.9;
 
 /** Counts the n-grams of `words`, leaving out the rare ones. */

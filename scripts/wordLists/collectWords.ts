@@ -1,6 +1,10 @@
 import type { LanguageCode } from '../../src/transliteration/languages';
 import { extractNativeWords } from '../../src/transliteration/nativeWords';
-import { advanceCursor, ROOT_NODE } from '../../src/transliteration/ngramModel';
+import {
+  advanceCursor,
+  ROOT_NODE,
+  type NgramModel,
+} from '../../src/transliteration/ngramModel';
 import {
   BOUNDARY_SYMBOL,
   decodeSymbols,
@@ -29,7 +33,7 @@ const SOURCES: Record<LanguageCode, Sources> = {
   hi: {
     tesseractName: 'hin',
     hasFrequencies: true,
-    scriptList: { tesseractName: 'Devanagari', wordCount: 250_000 },
+    scriptList: { tesseractName: 'Devanagari', wordCount: 290_000 },
   },
 };
 
@@ -54,14 +58,13 @@ function extractWords(text: string, language: LanguageCode): string[] {
   return extractNativeWords(text).filter(word => pattern.test(word));
 }
 
-/** Returns the `wordCount` of `words` that are spelled most like `knownWords`. */
+/** Returns the `wordCount` of `words` that `model` finds likeliest. */
 function selectSimilarWords(
   words: readonly string[],
-  knownWords: readonly string[],
+  model: NgramModel,
   wordCount: number,
   language: LanguageCode,
 ): string[] {
-  const model = buildNgramModel(knownWords, language);
   const scoreWord = (word: string) => {
     const cursor = { ngramNode: ROOT_NODE, cost: 0 };
     const symbols = encodeSymbols(word, language);
@@ -104,8 +107,11 @@ function estimateClasses(words: readonly string[]): Map<string, number> {
   );
 }
 
-/** Returns the frequency class of each word of the language. */
-export function collectWords(language: LanguageCode): Map<string, number> {
+/** Returns the frequency class of each word, and a model of their spelling. */
+export function collectWords(language: LanguageCode): {
+  frequencyClasses: Map<string, number>;
+  model: NgramModel;
+} {
   const { tesseractName, hasFrequencies, scriptList } = SOURCES[language];
   const classes = estimateClasses(
     extractWords(readTesseractText(tesseractName), language),
@@ -127,16 +133,18 @@ export function collectWords(language: LanguageCode): Map<string, number> {
   for (const word of extractWords(readEverydayText(language), language)) {
     raiseClass(word, EVERYDAY_CLASS);
   }
+  // The script's list is mostly other languages, so the model does not count it.
+  const model = buildNgramModel([...classes.keys()], language);
   if (scriptList) {
     selectSimilarWords(
       extractWords(
         readTesseractText(scriptList.tesseractName),
         language,
       ).filter(word => !SANSKRIT_ENDING.test(word)),
-      [...classes.keys()],
+      model,
       scriptList.wordCount,
       language,
     ).forEach(word => raiseClass(word, LISTED_CLASS));
   }
-  return classes;
+  return { frequencyClasses: classes, model };
 }

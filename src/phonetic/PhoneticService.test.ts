@@ -8,8 +8,8 @@ function createRecords(): Records {
     get: async (key, schema) =>
       values.has(key) ? schema.parse(values.get(key)) : undefined,
     listKeys: () => [...values.keys()],
-    set: (key, value) => void values.set(key, value),
-    remove: key => void values.delete(key),
+    set: (key, value) => values.set(key, value),
+    remove: key => values.delete(key),
   };
 }
 

@@ -8,7 +8,8 @@ export const HINDI_RULES: LanguageRules = {
     CONSONANTS,
     {
       a: 'आ:0.4 ऐ:3.5 ए:4.5 ऑ:4.5 आँ:5 आं:5',
-      a$: 'आ अ:1.5',
+      // A final inherent vowel is silent, so a typed one is usually long.
+      a$: 'आ:-1.3',
       aa: 'आँ:4.5',
       aa$: 'आँ:1.5',
       iye$: 'इए:0.3',
