@@ -4,14 +4,16 @@ import uuid
 
 from sqlalchemy.orm import Session
 
+from sceneway.memos.models import Memo
+from sceneway.memos.schemas import MemoResponse
 from sceneway.schemas import ApiModel
-from sceneway.sync.feed import Page, find_record_limit
+from sceneway.sync.feed import Page, find_record_limit, list_changed_records
 from sceneway.sync.models import ChangeFeed, ChangeTracked
 from sceneway.sync.pulled_scripts import find_script_limit, list_pulled_scripts
 from sceneway.sync.schemas import PulledScript, PullQuery
 
 # The records that are pulled beside scripts. Each has a field in `PullResponse`.
-ATTACHED_MODELS: list[type[ChangeTracked]] = []
+ATTACHED_MODELS: list[type[ChangeTracked]] = [Memo]
 
 
 class PullResponse(ApiModel):
@@ -21,6 +23,7 @@ class PullResponse(ApiModel):
     epoch: uuid.UUID
     has_more: bool
     scripts: list[PulledScript]
+    memos: list[MemoResponse]
 
 
 def read_page(session: Session, feed: ChangeFeed, query: PullQuery) -> PullResponse:
@@ -31,6 +34,9 @@ def read_page(session: Session, feed: ChangeFeed, query: PullQuery) -> PullRespo
         epoch=feed.epoch,
         has_more=page.until < feed.version,
         scripts=list_pulled_scripts(session, page),
+        memos=[
+            MemoResponse.model_validate(memo) for memo in list_changed_records(session, Memo, page)
+        ],
     )
 
 
