@@ -206,23 +206,22 @@ const WORDS = {
   Hebrew: 'שלום',
 };
 
-test('words composed during a stream arrive once, in every script', async ({
-  device,
-}) => {
-  const editor = await openScript(device);
-  await generateText(device, { prompt: '[slow]' });
-  await editor.moveCaretAfter('is mine.');
-  for (const word of Object.values(WORDS)) {
-    const lengthBefore = (await editor.getText()).length;
-    await editor.type(' ');
+for (const [language, word] of Object.entries(WORDS)) {
+  test(`a ${language} word composed during a stream arrives once`, async ({
+    device,
+  }) => {
+    const editor = await openScript(device);
+    await generateText(device, { prompt: '[slow]' });
+    await editor.moveCaretAfter('is mine.');
     await editor.startComposition([word.slice(0, 1), word.slice(0, 2)]);
+    const { length } = await editor.getText();
     // Waits for a chunk, so that it arrives while the word is uncommitted.
     await expect
-      .poll(async () => (await editor.getText()).length, { intervals: [50] })
-      .toBeGreaterThan(lengthBefore + 3);
+      .poll(async () => (await editor.getText()).length)
+      .toBeGreaterThan(length);
     await editor.compose(word);
-  }
-  await editor.expectText(
-    `${SCRIPT} ${Object.values(WORDS).join(' ')}\n\n${CONTINUATION}`,
-  );
-});
+    await device.tapButton('Stop');
+    await device.tapButton('Undo AI text');
+    await editor.expectText(`${SCRIPT}${word}`);
+  });
+}

@@ -2,14 +2,19 @@ import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell draws no browser window, so it needs less CPU.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory =>
-      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
-    );
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap(name =>
+    directories.map(directory => path.join(directory, name)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
