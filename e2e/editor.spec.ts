@@ -175,3 +175,14 @@ test('a scene can be edited as plain text', async ({ device, page }) => {
 
   await editor.expectText('INT. A\n\nOne more.\n\nINT. B\n\nTwo.');
 });
+
+test('the caret stays visible when the space for text shrinks', async ({
+  device,
+  page,
+}) => {
+  const editor = await openNewScript(device, `${'Rain.\n\n'.repeat(15)}Last.`);
+  await page.setViewportSize({ width: 390, height: 540 });
+  await editor.tap('More');
+
+  await expect(editor.getLine('Last.')).toBeInViewport({ ratio: 1 });
+});

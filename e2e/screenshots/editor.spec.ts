@@ -86,3 +86,10 @@ test('reading and menus', async ({ device, capture }) => {
   await expect(device.page.getByLabel('Scene text')).toBeVisible();
   await capture('editor-plain-text');
 });
+
+test('landscape', async ({ device, page, capture }) => {
+  const editor = await openNewScript(device, SCENE);
+  await page.setViewportSize({ width: 844, height: 200 });
+  await editor.type('int');
+  await capture('editor-landscape');
+});

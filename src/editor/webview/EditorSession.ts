@@ -126,9 +126,12 @@ export class EditorSession {
         runCommand: command => this.runCommand(command),
         requestFind: () => this.emit('findRequested'),
       }),
-      trackViewport(offset => {
-        this.link.scrollOffset = offset;
-        this.link.publish(this.view.state);
+      trackViewport({
+        isTyping: () => this.link.isFocused,
+        onScroll: offset => {
+          this.link.scrollOffset = offset;
+          this.link.publish(this.view.state);
+        },
       }),
       EditorView.domEventObservers({
         focus: () => {

@@ -22,7 +22,10 @@ export function createAppearance({
     // A new theme makes CodeMirror measure its line heights again.
     EditorView.theme({ '&': { colorScheme: isDark ? 'dark' : 'light' } }),
     EditorView.editorAttributes.of({ style }),
-    EditorView.scrollMargins.of(() => ({ top: fontSize, bottom: bottomInset })),
+    EditorView.scrollMargins.of(({ scrollDOM }) => ({
+      top: fontSize,
+      bottom: Math.min(bottomInset, scrollDOM.clientHeight / 2),
+    })),
     EditorView.contentAttributes.of(({ state }) => ({
       'aria-label': labels.textArea,
       'aria-placeholder': state.doc.length === 0 ? labels.placeholder : '',

@@ -1,6 +1,11 @@
 import type { Extension } from '@codemirror/state';
 import { EditorView, ViewPlugin } from '@codemirror/view';
 
+interface ViewportOptions {
+  isTyping(): boolean;
+  onScroll(offset: number): void;
+}
+
 const SCROLL_REPORT_DELAY_MS = 100;
 
 /** A line scrolled to the start sits below the margin that `appearance` sets. */
@@ -10,7 +15,10 @@ function getFirstVisibleOffset(view: EditorView): number {
 }
 
 /** Reports the first visible line, and keeps the caret above the keyboard. */
-export function trackViewport(onScroll: (offset: number) => void): Extension {
+export function trackViewport({
+  isTyping,
+  onScroll,
+}: ViewportOptions): Extension {
   return ViewPlugin.define(view => {
     let timer: ReturnType<typeof setTimeout> | null = null;
 
@@ -22,7 +30,7 @@ export function trackViewport(onScroll: (offset: number) => void): Extension {
     }
 
     function revealCaret(): void {
-      if (view.hasFocus) {
+      if (isTyping()) {
         view.dispatch({
           effects: EditorView.scrollIntoView(view.state.selection.main.head),
         });

@@ -6,12 +6,14 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
+import { useEditorState } from '../../editor/EditorContext';
 import { useScript } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
 import { ConflictNotice } from '../../sync/ConflictNotice';
 import { useTheme } from '../../theme';
 import { ScriptMenu } from './ScriptMenu';
 import { StatusLine } from './StatusLine';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface Props {
   document: ScriptDocument;
@@ -58,9 +60,11 @@ const HeaderContent = memo(function HeaderContentView({
   );
 });
 
-export function EditorHeader({ document }: Props): ReactElement {
+export function EditorHeader({ document }: Props): ReactElement | null {
   const title = useScript(document.scriptId)?.title ?? '';
-  return <HeaderContent document={document} title={title} />;
+  const isShortWindow = useIsShortWindow();
+  const isHidden = useEditorState(state => state.isFocused && isShortWindow);
+  return isHidden ? null : <HeaderContent document={document} title={title} />;
 }
 
 const styles = StyleSheet.create({

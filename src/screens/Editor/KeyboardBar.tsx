@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ElementToolbar } from './ElementToolbar';
 import { MoreMenu } from './MoreMenu';
 import { SuggestionStrip } from './SuggestionStrip';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface Props {
   onOpenTitlePage(): void;
@@ -10,6 +12,8 @@ interface Props {
 /** The rows that sit on the keyboard while the writer types. */
 export function KeyboardBar({ onOpenTitlePage }: Props): ReactElement {
   const [isMoreOpen, setIsMoreOpen] = useState(false);
+  const isSingleRow = useIsShortWindow();
+
   return (
     <>
       {isMoreOpen && (
@@ -18,11 +22,22 @@ export function KeyboardBar({ onOpenTitlePage }: Props): ReactElement {
           onClose={() => setIsMoreOpen(false)}
         />
       )}
-      <SuggestionStrip areSuggestionsHidden={isMoreOpen} />
-      <ElementToolbar
-        isMoreOpen={isMoreOpen}
-        onMoreOpenChange={setIsMoreOpen}
-      />
+      <View style={isSingleRow && styles.row}>
+        <View style={isSingleRow && styles.half}>
+          <SuggestionStrip areSuggestionsHidden={isMoreOpen} />
+        </View>
+        <View style={isSingleRow && styles.half}>
+          <ElementToolbar
+            isMoreOpen={isMoreOpen}
+            onMoreOpenChange={setIsMoreOpen}
+          />
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row-reverse', alignItems: 'center' },
+  half: { flex: 1 },
+});
