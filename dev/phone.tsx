@@ -2,9 +2,11 @@
 import '../src/polyfills';
 import { createNativePlatform } from '../src/platform/native';
 import { registerApp } from '../src/registerApp';
+import { seedFreeLogin } from './seedSampleScript';
 import { createFakeBilling } from './standIns/fakeBilling';
 
 registerApp(apiUrl => {
   const platform = createNativePlatform(apiUrl);
+  seedFreeLogin(platform).catch(console.warn);
   return { ...platform, billing: createFakeBilling(platform.keyValueStore) };
 });

@@ -1,7 +1,9 @@
 /** Entry point of the browser preview: the app on stand-ins for the device. */
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
+import type { Platform } from '../src/platform';
 import { registerApp } from '../src/registerApp';
+import { seedFreeLogin } from './seedSampleScript';
 import { browserPicker, createBrowserShare } from './standIns/browserDocuments';
 import { createBrowserRecorder } from './standIns/browserRecorder';
 import {
@@ -22,8 +24,8 @@ declare const PREVIEW_API_URL: string;
 
 const files = createBrowserFiles();
 
-registerApp(apiUrl => ({
-  apiUrl,
+const platform: Platform = {
+  apiUrl: PREVIEW_API_URL,
   keyValueStore: createBrowserKeyValueStore('storage'),
   keychain: createStoreKeychain(createBrowserKeyValueStore('keychain')),
   files,
@@ -36,9 +38,13 @@ registerApp(apiUrl => ({
   WebView: IframeWebView,
   recorder: createBrowserRecorder(files),
   billing: createFakeBilling(createBrowserKeyValueStore('billing')),
-}));
+};
 
+// End-to-end tests run the production build and start from empty storage.
+if (__DEV__) {
+  seedFreeLogin(platform).catch(console.warn);
+}
+registerApp(() => platform);
 AppRegistry.runApplication(appName, {
-  initialProps: { apiUrl: PREVIEW_API_URL },
   rootTag: document.getElementById('root'),
 });

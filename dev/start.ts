@@ -1,6 +1,7 @@
 /** `npm run dev`: starts the server, Metro and the preview, and stops them on Ctrl-C. */
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { seedProLogin } from './seedSampleScript';
 import {
   DEFAULT_DATABASE_URL,
   DEFAULT_REDIS_URL,
@@ -103,6 +104,9 @@ async function startDevelopment(): Promise<void> {
     mode: 'development',
   });
   await waitForApi(apiUrl);
+  await seedProLogin(apiUrl).catch((error: Error) =>
+    console.warn(`The Pro test login has no sample script: ${error.message}`),
+  );
 
   console.log(`
 Sceneway is running. Ctrl-C stops it.

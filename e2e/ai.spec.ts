@@ -207,12 +207,12 @@ const WORDS = {
 };
 
 for (const [language, word] of Object.entries(WORDS)) {
-  test(`a ${language} word composed during a stream arrives once`, async ({
+  test(`a word in ${language} composed during a stream arrives once`, async ({
     device,
   }) => {
     const editor = await openScript(device);
     await generateText(device, { prompt: '[slow]' });
-    await editor.moveCaretAfter('is mine.');
+    await editor.moveCaretAfter('SLEEPER CAR');
     await editor.startComposition([word.slice(0, 1), word.slice(0, 2)]);
     const { length } = await editor.getText();
     // Waits for a chunk, so that it arrives while the word is uncommitted.
@@ -222,6 +222,18 @@ for (const [language, word] of Object.entries(WORDS)) {
     await editor.compose(word);
     await device.tapButton('Stop');
     await device.tapButton('Undo AI text');
-    await editor.expectText(`${SCRIPT}${word}`);
+    await editor.expectText(SCRIPT.replace('CAR', `CAR${word}`));
   });
 }
+
+test('a word composed at the insertion point is not interleaved with the stream', async ({
+  device,
+}) => {
+  const editor = await openScript(device);
+  await generateText(device, { prompt: '[slow]' });
+  await expect(editor.getLine('He reads')).toBeVisible();
+  await editor.moveCaretAfter('is mine.');
+  await editor.compose(WORDS.Tamil);
+  await expect(editor.getLine('Your father')).toBeVisible();
+  await editor.expectText(`${SCRIPT}${WORDS.Tamil}\n\n${CONTINUATION}`);
+});
