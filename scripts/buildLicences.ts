@@ -13,10 +13,11 @@ interface LockedPackage {
 const NOTICE_FILE_NAME = /^(licen[cs]e|copying|notice)/i;
 const FONT_LICENCE_DIRECTORY = 'assets/fonts/licences';
 
-/** Joins hard-wrapped lines, so that the text reflows to a phone's width. */
+/** Drops rules and joins hard-wrapped lines, so that the text reflows to a phone's width. */
 function readNotice(filePath: string): string {
   return readFileSync(filePath, 'utf8')
     .replace(/[ \t]*\r?\n[ \t]*/g, '\n')
+    .replace(/^[-=]{20,}\n/gm, '')
     .replace(/(?<=[^\n]{55})\n(?=[\p{L}("])/gu, ' ')
     .trim();
 }

@@ -32,3 +32,11 @@ def test_account_route_returns_the_signed_in_profile(create_client, create_profi
 def test_migrations_match_the_models(database_url):
     # Raises when autogenerate finds a difference.
     command.check(create_alembic_config(database_url))
+
+
+def test_every_scheduled_task_is_registered(app):
+    celery = app.extensions["celery"]
+
+    scheduled_names = {entry["task"] for entry in celery.conf.beat_schedule.values()}
+
+    assert scheduled_names <= set(celery.tasks)
