@@ -21,15 +21,15 @@ export const SPELLING_GUIDE: Record<LanguageCode, readonly SpellingTip[]> = {
     {
       topic: 'longVowels',
       examples: [
-        ['padam', 'படம்'],
-        ['paadam', 'பாடம்'],
+        ['maram', 'மரம்'],
+        ['maasam', 'மாசம்'],
       ],
     },
     {
       topic: 'doubleLetters',
       examples: [
         ['pakkam', 'பக்கம்'],
-        ['paattu', 'பாட்டு'],
+        ['muttai', 'முட்டை'],
       ],
     },
     {

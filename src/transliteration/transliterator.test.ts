@@ -27,6 +27,12 @@ test.each([
   },
 );
 
+test('an everyday word does not displace one that is spelled exactly', async () => {
+  const tamil = await loadTransliterator('ta');
+
+  expect(tamil.getCandidates('paadam')[0]).toBe('பாடம்');
+});
+
 test('spells a word that is in no list', async () => {
   const telugu = await loadTransliterator('te');
 
