@@ -4,6 +4,8 @@ import uuid
 
 from sqlalchemy.orm import Session
 
+from sceneway.beats.models import Beat
+from sceneway.beats.schemas import BeatResponse
 from sceneway.memos.models import Memo
 from sceneway.memos.schemas import MemoResponse
 from sceneway.schemas import ApiModel
@@ -13,7 +15,7 @@ from sceneway.sync.pulled_scripts import find_script_limit, list_pulled_scripts
 from sceneway.sync.schemas import PulledScript, PullQuery
 
 # The records that are pulled beside scripts. Each has a field in `PullResponse`.
-ATTACHED_MODELS: list[type[ChangeTracked]] = [Memo]
+ATTACHED_MODELS: list[type[ChangeTracked]] = [Beat, Memo]
 
 
 class PullResponse(ApiModel):
@@ -23,6 +25,7 @@ class PullResponse(ApiModel):
     epoch: uuid.UUID
     has_more: bool
     scripts: list[PulledScript]
+    beats: list[BeatResponse]
     memos: list[MemoResponse]
 
 
@@ -34,6 +37,9 @@ def read_page(session: Session, feed: ChangeFeed, query: PullQuery) -> PullRespo
         epoch=feed.epoch,
         has_more=page.until < feed.version,
         scripts=list_pulled_scripts(session, page),
+        beats=[
+            BeatResponse.model_validate(beat) for beat in list_changed_records(session, Beat, page)
+        ],
         memos=[
             MemoResponse.model_validate(memo) for memo in list_changed_records(session, Memo, page)
         ],
