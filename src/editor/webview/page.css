@@ -64,7 +64,6 @@ body {
   }
 
   .cm-line {
-    position: relative;
     padding: 0 var(--gutter);
   }
 
@@ -129,6 +128,11 @@ body {
 
   .span-note {
     color: var(--warning);
+  }
+
+  .dual,
+  .page-start {
+    position: relative;
   }
 
   .dual::before {
