@@ -164,7 +164,9 @@ test('a participant’s change is unsynced until its push succeeds', async () =>
     name: 'cards',
     applyPull: () => undefined,
     hasUnsyncedChanges: () => hasChange,
-    push: async () => void (hasChange = false),
+    async push() {
+      hasChange = false;
+    },
   });
 
   hasChange = true;

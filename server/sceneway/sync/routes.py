@@ -1,4 +1,5 @@
 import uuid
+from typing import Any
 
 from apiflask import APIBlueprint
 
@@ -23,25 +24,27 @@ from sceneway.sync.scripts import build_text, create_not_found_error, has_versio
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
 
 
-def describe_conflict_response() -> dict[str, object]:
-    """APIFlask registers the schemas of success responses only, so this one is written inline."""
+def describe_push_errors() -> dict[int | str, dict[str, Any]]:
+    """APIFlask registers the schemas of success responses only, so the 409 is written inline."""
     schema = ConflictResponse.model_json_schema()
     schema["properties"]["passages"]["items"] = schema.pop("$defs")["Passage"]
-    return {"description": "Conflict", "content": {"application/json": {"schema": schema}}}
+    error_schema = {"$ref": "#/components/schemas/HTTPError"}
+    return {
+        status: {"description": description, "content": {"application/json": {"schema": body}}}
+        for status, description, body in [
+            (402, "The profile is not Pro", error_schema),
+            (404, "The script is unknown or purged", error_schema),
+            (409, "The patch conflicts with a later version", schema),
+            (422, "The patch does not apply exactly", error_schema),
+        ]
+    }
 
 
 @blueprint.post("/push")
 @require_pro
 @blueprint.input(PushRequest, arg_name="body")
 @blueprint.output(PushResponse)
-@blueprint.doc(
-    responses={
-        402: "The profile is not Pro",
-        404: "The script is unknown or purged",
-        409: describe_conflict_response(),
-        422: "The patch does not apply exactly",
-    }
-)
+@blueprint.doc(responses=describe_push_errors())
 def push_op(body: PushRequest) -> PushResponse:
     """Apply one op to a script. A repeated opId returns the original response."""
     session = get_session()

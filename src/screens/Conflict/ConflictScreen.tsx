@@ -55,7 +55,7 @@ export function ConflictScreen({
         <ConflictChoice
           conflict={conflict}
           localUpdatedAt={script.updatedAt}
-          onKeep={side => void keepSide(conflict, side)}
+          onKeep={side => keepSide(conflict, side)}
           onOpenScript={openScript}
         />
       );
