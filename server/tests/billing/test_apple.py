@@ -262,3 +262,9 @@ def test_notification_without_a_transaction_is_accepted(client, store):
     body = {"signedPayload": store.sign_payload(payload)}
 
     assert client.post("/billing/apple/notifications", json=body).status_code == 204
+
+
+def test_development_receipt_grants_nothing(device, get_tier):
+    response = send_receipt(device, f"dev:yearly:{uuid.uuid4()}")
+
+    assert (response.json["code"], get_tier()) == ("receipt_invalid", "free")
