@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShowToast } from '../components/toast';
 import { Text, Touchable } from '../components/ui';
-import { useEditorState } from '../editor/EditorContext';
+import { useEditor, useEditorState } from '../editor/EditorContext';
 import { MIN_TOUCH_SIZE, cornerRadius, useTheme } from '../theme';
 import { LANGUAGES } from '../transliteration/languages';
 import { usePhoneticService, usePhoneticSettings } from './PhoneticProvider';
@@ -15,6 +15,7 @@ import { usePhoneticService, usePhoneticSettings } from './PhoneticProvider';
 export function PhoneticToggle(): ReactElement | null {
   const { t } = useTranslation('languages');
   const { colors } = useTheme();
+  const editor = useEditor();
   const showToast = useShowToast();
   const { settings } = usePhoneticService();
   const { languages, currentLanguage, isActive, scope } = usePhoneticSettings();
@@ -31,6 +32,7 @@ export function PhoneticToggle(): ReactElement | null {
 
   function toggleTyping(): void {
     settings.setState({ isActive: !isActive });
+    editor.focus();
     if (!isActive && !isInScope) {
       showToast({
         message: t('toggle.dialogueOnly', { language: languageName }),
@@ -42,6 +44,11 @@ export function PhoneticToggle(): ReactElement | null {
     }
   }
 
+  function selectNextLanguage(): void {
+    settings.setState({ currentLanguage: nextLanguage, isActive: true });
+    editor.focus();
+  }
+
   return (
     <Touchable
       role="switch"
@@ -49,9 +56,7 @@ export function PhoneticToggle(): ReactElement | null {
       aria-label={t('toggle.label', { language: languageName })}
       accessibilityHint={languages.length > 1 ? t('toggle.hint') : undefined}
       onPress={toggleTyping}
-      onLongPress={() =>
-        settings.setState({ currentLanguage: nextLanguage, isActive: true })
-      }
+      onLongPress={selectNextLanguage}
       style={styles.target}
     >
       <View

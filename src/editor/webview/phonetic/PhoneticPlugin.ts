@@ -22,14 +22,7 @@ export class PhoneticPlugin implements PluginValue {
     private readonly view: EditorView,
     private readonly channel: PhoneticChannel,
   ) {
-    this.destroy = channel.subscribe(message => {
-      if (message.type === 'candidates') {
-        this.requestedWords.delete(message.latin);
-      } else {
-        this.requestedWords.clear();
-      }
-      view.dispatch({ effects: receiveMessage.of(message) });
-    });
+    this.destroy = channel.subscribe(message => this.receive(message));
   }
 
   update({ state }: ViewUpdate): void {
@@ -45,6 +38,23 @@ export class PhoneticPlugin implements PluginValue {
     if (findReplaceableWord(state)) {
       // A view cannot be updated from inside its own update.
       queueMicrotask(() => this.applyNextReplacement());
+    }
+  }
+
+  private receive(message: PhoneticHostMessage): void {
+    const { view } = this;
+    const previousScope = view.state.field(phoneticField).scope;
+    if (message.type === 'candidates') {
+      this.requestedWords.delete(message.latin);
+    } else {
+      this.requestedWords.clear();
+    }
+    view.dispatch({ effects: receiveMessage.of(message) });
+    const { scope } = view.state.field(phoneticField);
+    if (scope !== previousScope && view.hasFocus) {
+      // A keyboard reads the `autocorrect` attribute when the text gets focus.
+      view.contentDOM.blur();
+      view.focus();
     }
   }
 
