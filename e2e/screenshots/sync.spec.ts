@@ -42,7 +42,7 @@ test('conflict on one line', async ({ device, capture }) => {
 test('conflict in several passages', async ({ device, capture }) => {
   await createConflict(device, TEXT, [
     ['Nets hang from the rafters.', '', 'Wet nets hang from the rafters.'],
-    ['இறங்க', 'போக', 'பேச'],
+    ['இறங்க', 'வர', 'திரும்ப'],
   ]);
   await device.tapButton(/^Resolve/);
   await capture('conflict-passages');
