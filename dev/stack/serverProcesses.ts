@@ -13,7 +13,7 @@ interface ServerOptions {
 }
 
 export type ServerProcesses = Record<
-  'api' | 'worker' | 'scheduler' | 'smtp',
+  'api' | 'worker' | 'transcriber' | 'scheduler' | 'smtp',
   ManagedProcess
 >;
 
@@ -51,6 +51,14 @@ export function createServerProcesses({
       ...celery,
       'worker',
       '--concurrency=2',
+      '--without-mingle',
+    ]),
+    transcriber: createProcess('transcriber', [
+      ...celery,
+      'worker',
+      '--queues=transcription',
+      '--hostname=transcriber@%h',
+      '--pool=solo',
       '--without-mingle',
     ]),
     scheduler: createProcess('scheduler', [

@@ -12,7 +12,7 @@ import { createServerProcesses, type ServerProcesses } from './serverProcesses';
 interface StackOptions {
   /** Also bundles and serves the preview. */
   hasPreview?: boolean;
-  /** Also starts the Celery worker and the SMTP sink. */
+  /** Also starts the Celery workers and the SMTP sink. */
   hasWorker?: boolean;
   apiWorkerCount?: number;
   /** Server settings. */
@@ -25,6 +25,8 @@ export interface Stack {
   databaseUrl: string;
   /** Fault tests stop and start these. */
   processes: ServerProcesses & { redis: ManagedProcess };
+  /** Queues the Celery task `name`, as the scheduler would. */
+  sendTask(name: string): void;
   stop(): Promise<void>;
 }
 
@@ -90,6 +92,7 @@ export async function startStack({
   processes.api.start();
   if (hasWorker) {
     processes.worker.start();
+    processes.transcriber.start();
     processes.smtp.start();
   }
   const stopPreview = hasPreview
@@ -102,6 +105,10 @@ export async function startStack({
     : undefined;
   await waitForApi(apiUrl);
 
+  function sendTask(name: string): void {
+    runPythonModule(python, ['celery', '--app=dev.worker', 'call', name], env);
+  }
+
   async function stop(): Promise<void> {
     const { redis, ...serverProcesses } = processes;
     await Promise.all([
@@ -113,5 +120,12 @@ export async function startStack({
     rmSync(dataDirectory, { recursive: true });
   }
 
-  return { apiUrl, previewUrl, databaseUrl: databaseUrl.href, processes, stop };
+  return {
+    apiUrl,
+    previewUrl,
+    databaseUrl: databaseUrl.href,
+    processes,
+    sendTask,
+    stop,
+  };
 }

@@ -36,6 +36,7 @@ def init_celery(app: Flask, settings: Settings) -> None:
         broker_connection_retry_on_startup=True,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        task_routes=memo_tasks.TASK_ROUTES,
         beat_schedule=SCHEDULE,
     )
     celery.set_default()
