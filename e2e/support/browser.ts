@@ -10,6 +10,10 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
 ];
 
+/** What the microphone hears, in a loop: "he was not an ill disposed young man". */
+export const SPEECH_PATH =
+  '/usr/share/pocketsphinx/test/data/librivox/sense_and_sensibility_01_austen_64kb-0880.wav';
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap(name =>
@@ -29,6 +33,8 @@ export const launchOptions = {
     '--disable-gpu',
     '--disable-quic',
     '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-audio-capture=${SPEECH_PATH}`,
   ],
 } satisfies LaunchOptions;
 

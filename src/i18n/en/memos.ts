@@ -1,1 +1,93 @@
-export const memos = {} as const;
+export const memos = {
+  title: 'Voice memos',
+  recordingButton: 'Voice memos, recording',
+  record: 'Record',
+  stop: 'Stop recording',
+  elapsed: '{{elapsed}} of {{limit}}',
+  empty:
+    'Speak a scene or an idea. It records without a connection, and the transcript goes into your script with one tap.',
+  memoTitle: '{{date}} · {{duration}}',
+  position: '{{position}} / {{duration}}',
+  statusWithDetail: '{{status}} · {{detail}}',
+  quotedTranscript: '“{{transcript}}”',
+  play: 'Play',
+  stopPlayback: 'Stop playback',
+  insert: 'Insert',
+  retry: 'Retry',
+  copyTranscript: 'Copy text',
+  deleteMemo: 'Delete memo',
+  showMore: 'Show more',
+  showLess: 'Show less',
+  status: {
+    recording: 'Recording',
+    queued: 'Queued',
+    uploading: 'Uploading',
+    transcribing: 'Transcribing',
+    done: 'Done',
+    failed: 'Failed',
+  },
+  detail: {
+    needsPro: 'saved on this phone',
+    needsSignIn: 'sign in again to send it',
+    offline: 'waiting for a connection',
+    unreachable: 'can’t reach Sceneway, will try again',
+    percent: '{{percent}}%',
+    triesLeft_zero: 'no tries left',
+    triesLeft_one: '{{count}} try left',
+    triesLeft_other: '{{count}} tries left',
+  },
+  error: {
+    audio_empty: 'The recording is empty.',
+    audio_unreadable: 'The recording is damaged and can’t be read.',
+    audio_truncated: 'The end of the recording is missing.',
+    audio_too_long: 'The recording is longer than 10 minutes.',
+    audio_too_large: 'The recording is too large to send.',
+    unsupported_language:
+      'This language can’t be transcribed. Choose another above, then retry.',
+    no_speech: 'No speech was heard.',
+    recording_lost: 'The recording was cut off before any sound was saved.',
+    transcription_failed: 'Sceneway couldn’t transcribe it this time.',
+  },
+  endReason: {
+    limit: 'Stopped at the 10-minute limit.',
+    interruption: 'Stopped by an interruption.',
+    crash: 'Recovered after Sceneway closed.',
+  },
+  toast: {
+    limit: 'That’s the 10-minute limit. Your memo is saved.',
+    interruption: 'Recording stopped. Your memo is saved.',
+    crash: 'Sceneway closed while recording. Your voice memo was recovered.',
+    lost: 'A voice memo was cut off before any sound was saved.',
+    startFailed:
+      'Couldn’t start recording. Check that no other app is using the microphone and that the phone has free space.',
+    playFailed: 'Couldn’t play this memo.',
+    playOffline:
+      'This memo was recorded on another device. Connect to play it.',
+    deleteFailed: 'Couldn’t delete this memo. Try again.',
+    inserted: 'Transcript inserted',
+    copied: 'Transcript copied',
+  },
+  pro: {
+    title: 'Transcription is a Pro feature',
+    message: 'Your memos stay queued and go up when you upgrade.',
+  },
+  permission: {
+    title: 'The microphone is off',
+    message:
+      'Sceneway needs the microphone to record voice memos. Allow it in Settings, then come back.',
+    openSettings: 'Open Settings',
+  },
+  language: {
+    title: 'Spoken language',
+    button: 'Spoken language: {{name}}',
+    search: 'Search languages',
+    noMatch: 'No language matches that search.',
+    notLoaded: 'Connect to see the other languages that can be transcribed.',
+    note: 'Sceneway’s speech model transcribes these languages. Your choice applies to new memos.',
+  },
+  deletion: {
+    title: 'Delete this memo?',
+    message:
+      'Its recording and transcript are removed from all your devices. Text that you inserted stays in the script.',
+  },
+} as const;

@@ -26,7 +26,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     appState: nativeAppState,
     links: nativeLinks,
     WebView: NativeWebView,
-    recorder: createNativeRecorder(nativeFiles),
+    recorder: createNativeRecorder(),
     billing: createNativeBilling(),
   };
 }
