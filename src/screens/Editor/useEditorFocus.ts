@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import type { EditorHandle } from '../../editor/types';
 import type { ScriptDocument } from '../../storage/types';
 
@@ -18,9 +18,12 @@ export function useEditorFocus(
   useFocusEffect(
     useCallback(() => {
       // Android's back button hides the keyboard and leaves the text focused.
-      const subscription = Keyboard.addListener('keyboardDidHide', () =>
-        editor.blur(),
-      );
+      // iOS also sends the event on rotation and for a hardware keyboard.
+      const subscription = Keyboard.addListener('keyboardDidHide', () => {
+        if (Platform.OS === 'android') {
+          editor.blur();
+        }
+      });
       return () => {
         subscription.remove();
         editor.blur();
