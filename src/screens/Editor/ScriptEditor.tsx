@@ -13,6 +13,7 @@ import { AiBar } from './ai/AiBar';
 import { AiSheet } from './ai/AiSheet';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
+import { FloatingRecorder } from './recorder/FloatingRecorder';
 import { useEditorFocus } from './useEditorFocus';
 import { useEditorMessages } from './useEditorMessages';
 import { useRequestedOffset } from './useRequestedOffset';
@@ -37,6 +38,7 @@ export function ScriptEditor({ document }: Props): ReactElement {
             <EditorHeader document={document} />
             <View style={[styles.fill, { backgroundColor: colors.page }]}>
               <EditorSurface host={host} webViewRef={webViewRef} />
+              <FloatingRecorder document={document} />
             </View>
             <AiBar />
             <EditorFooter document={document} />
