@@ -5,6 +5,7 @@ import type {
 } from '../../../phonetic/protocol';
 import type { ExtensionChannel } from '../../protocol';
 import { commitComposition } from '../composition';
+import { isSameText } from './committedWords';
 import { phoneticField, receiveMessage } from './phoneticField';
 import { findReplaceableWord, replaceWord } from './replaceWord';
 
@@ -17,6 +18,7 @@ export type PhoneticChannel = ExtensionChannel<
 export class PhoneticPlugin implements PluginValue {
   readonly destroy: () => void;
   private readonly requestedWords = new Set<string>();
+  private isLookupScheduled = false;
 
   constructor(
     private readonly view: EditorView,
@@ -32,8 +34,8 @@ export class PhoneticPlugin implements PluginValue {
         this.requestCandidates(word.latin);
       }
     }
-    if (activeWord && activeWord.latin.toLowerCase() !== lookup?.latin) {
-      this.requestCandidates(activeWord.latin);
+    if (activeWord && !isSameText(activeWord.latin, lookup?.latin ?? '')) {
+      this.scheduleActiveLookup();
     }
     if (findReplaceableWord(state)) {
       // A view cannot be updated from inside its own update.
@@ -56,6 +58,23 @@ export class PhoneticPlugin implements PluginValue {
       view.contentDOM.blur();
       view.focus();
     }
+  }
+
+  /** Asks after the next paint, so that the typed letter is drawn first. */
+  private scheduleActiveLookup(): void {
+    if (this.isLookupScheduled) {
+      return;
+    }
+    this.isLookupScheduled = true;
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        this.isLookupScheduled = false;
+        const { activeWord } = this.view.state.field(phoneticField);
+        if (activeWord) {
+          this.requestCandidates(activeWord.latin);
+        }
+      }),
+    );
   }
 
   private requestCandidates(word: string): void {

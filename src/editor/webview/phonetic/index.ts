@@ -5,27 +5,33 @@ import { isSameText } from './committedWords';
 import { chooseReplacement, phoneticField } from './phoneticField';
 import { PhoneticPlugin, type PhoneticChannel } from './PhoneticPlugin';
 
-/** Returns the candidates and the Latin word. A delimiter commits the first. */
+/**
+ * Returns the candidates and the Latin word. A delimiter commits the first. The
+ * labels come from the latest answer, so the strip is drawn once for each key.
+ */
 function suggestWords(
   state: EditorState,
   channel: PhoneticChannel,
 ): Suggestion[] {
   const { activeWord, lookup } = state.field(phoneticField);
-  if (!activeWord) {
+  if (!activeWord || !lookup) {
     return [];
   }
-  const { latin, isRestored } = activeWord;
-  const candidates = (lookup?.candidates ?? []).map(candidate =>
-    isSameText(candidate, lookup?.latin ?? '') ? latin : candidate,
+  const { latin } = lookup;
+  const candidates = lookup.candidates.map(candidate =>
+    isSameText(candidate, latin) ? latin : candidate,
   );
-  const words = isRestored ? [latin, ...candidates] : [...candidates, latin];
-  return [...new Set(words)].map(word => ({
-    label: word,
+  const labels = activeWord.isRestored
+    ? [latin, ...candidates]
+    : [...candidates, latin];
+  return [...new Set(labels)].map(label => ({
+    label,
     apply(view) {
+      const word = label === latin ? activeWord.latin : label;
       channel.send({
         type: 'choose',
         latin: latin.toLowerCase(),
-        word: word.toLowerCase(),
+        word: label.toLowerCase(),
       });
       view.dispatch({ effects: chooseReplacement.of(`${word} `) });
     },

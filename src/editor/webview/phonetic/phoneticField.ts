@@ -1,5 +1,6 @@
 import { StateEffect, StateField } from '@codemirror/state';
 import type { PhoneticHostMessage } from '../../../phonetic/protocol';
+import { isSameText } from './committedWords';
 import { commitWord, INITIAL_STATE, type PhoneticState } from './phoneticState';
 import { trackTyping } from './trackTyping';
 
@@ -16,11 +17,13 @@ function applyMessage(
     const { committedWords } = previous;
     return { ...INITIAL_STATE, committedWords, scope: message.scope };
   }
-  const isForActiveWord =
-    previous.activeWord?.latin.toLowerCase() === message.latin;
+  const { activeWord } = previous;
   return {
     ...previous,
-    lookup: isForActiveWord ? message : previous.lookup,
+    lookup:
+      activeWord && isSameText(activeWord.latin, message.latin)
+        ? { latin: activeWord.latin, candidates: message.candidates }
+        : previous.lookup,
     committedWords: previous.committedWords.map(word =>
       word.replacement === null ? commitWord(word, message) : word,
     ),

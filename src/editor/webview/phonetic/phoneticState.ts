@@ -1,5 +1,5 @@
 import type { PhoneticScope } from '../../../phonetic/protocol';
-import type { CommittedWord } from './committedWords';
+import { isSameText, type CommittedWord } from './committedWords';
 import type { LatinWord } from './latinWords';
 
 export interface ActiveWord extends LatinWord {
@@ -17,7 +17,7 @@ export interface PhoneticState {
   scope: PhoneticScope | null;
   /** The word that the writer is typing; it ends at the caret. */
   activeWord: ActiveWord | null;
-  /** The latest answer for the active word. It can lag by a few letters. */
+  /** The latest answer, for the active word as it was typed a moment ago. */
   lookup: { latin: string; candidates: readonly string[] } | null;
   committedWords: readonly CommittedWord[];
   /** The writer has done nothing since finishing the last committed word. */
@@ -38,7 +38,7 @@ export function commitWord(
   lookup: PhoneticState['lookup'],
 ): CommittedWord {
   const replacement =
-    lookup?.latin === latin.toLowerCase()
+    lookup && isSameText(lookup.latin, latin)
       ? (lookup.candidates[0] ?? latin)
       : null;
   return { from, to, latin, replacement };
