@@ -11,7 +11,8 @@ export const DELETED_RETENTION_DAYS = 30;
 
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}\u2028\u2029]+/gu;
 
-function cleanTitle(title: string): string {
+/** Returns `title` as one line without control characters. */
+export function cleanTitle(title: string): string {
   return title.replace(CONTROL_CHARACTERS, ' ').trim();
 }
 
@@ -32,13 +33,14 @@ export function parseTitle(title: string): string {
 
 /**
  * Returns `format(title)`, with `title` shortened by whole graphemes until the
- * result is within `MAX_TITLE_LENGTH`.
+ * result is within `maxLength` code points.
  */
 export function fitTitle(
   title: string,
   format: (shortenedTitle: string) => string = value => value,
+  maxLength = MAX_TITLE_LENGTH,
 ): string {
-  let remainingLength = MAX_TITLE_LENGTH - [...format('')].length;
+  let remainingLength = maxLength - [...format('')].length;
   let shortenedTitle = '';
   for (const { segment } of graphemeSegments(cleanTitle(title))) {
     remainingLength -= [...segment].length;

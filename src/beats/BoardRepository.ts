@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import type { ScriptAttachment, ScriptStorage } from '../storage/types';
+import { beatSchema } from './beat';
+import { Board } from './Board';
+import { BoardRecords } from './BoardRecords';
+
+/** Opens boards, and carries them through duplicate, snapshot and restore. */
+export class BoardRepository implements ScriptAttachment {
+  readonly name = 'beats';
+  private readonly boards = new Map<string, Promise<Board>>();
+
+  constructor(
+    private readonly storage: ScriptStorage,
+    private readonly onEdit: (scriptId: string) => void,
+  ) {}
+
+  /** All callers share one `Board` for a script. A failed read is not cached. */
+  openBoard(scriptId: string): Promise<Board> {
+    let board = this.boards.get(scriptId);
+    if (!board) {
+      board = this.loadBoard(scriptId).catch(error => {
+        this.boards.delete(scriptId);
+        throw error;
+      });
+      this.boards.set(scriptId, board);
+    }
+    return board;
+  }
+
+  hasUnsyncedChanges(scriptId: string): boolean {
+    return this.getRecords(scriptId).hasUnsyncedChanges();
+  }
+
+  async capture(scriptId: string): Promise<unknown> {
+    return (await this.openBoard(scriptId)).listBeats();
+  }
+
+  async restore(scriptId: string, value: unknown): Promise<void> {
+    const board = await this.openBoard(scriptId);
+    board.replaceBeats(z.array(beatSchema).parse(value));
+  }
+
+  async purge(scriptId: string): Promise<void> {
+    this.boards.delete(scriptId);
+  }
+
+  private getRecords(scriptId: string): BoardRecords {
+    return new BoardRecords(this.storage.getScriptRecords(scriptId));
+  }
+
+  private async loadBoard(scriptId: string): Promise<Board> {
+    const { storage } = this;
+    const records = this.getRecords(scriptId);
+    // A response can arrive after the script was purged.
+    const hasScript = () => storage.getScript(scriptId) !== undefined;
+    return new Board(await records.readBoard(), {
+      saveEntries: (allEntries, changedEntries) =>
+        hasScript() && records.writeEntries(allEntries, changedEntries),
+      saveViewport: viewport => hasScript() && records.writeViewport(viewport),
+      onEdit: () => {
+        storage.markEdited(scriptId);
+        this.onEdit(scriptId);
+      },
+    });
+  }
+}
