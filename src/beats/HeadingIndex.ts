@@ -8,8 +8,7 @@ export interface Heading {
 }
 
 export type Link =
-  | { status: 'unlinked' | 'broken' }
-  | { status: 'linked'; heading: Heading };
+  { status: 'unlinked' | 'broken' } | { status: 'linked'; heading: Heading };
 
 export function getHeadingKind(kind: BeatKind): OutlineItem['kind'] {
   return kind === 'scene' ? 'scene' : 'section';

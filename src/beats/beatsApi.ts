@@ -2,7 +2,7 @@ import { type ApiClient, type Schemas, unwrap } from '../api/client';
 import { getErrorCode } from '../api/errors';
 import type { RemoteBeat } from './entry';
 
-export type BeatChange = Schemas['BeatChange'];
+export type BeatChange = Schemas['BeatPushRequest']['beats'][number];
 
 export interface BeatsApi {
   /** Resolves the pushed cards as the server has merged them. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Schemas } from '../api/client';
 import { type Beat, beatSchema, getChangedFields } from './beat';
 
-export type RemoteBeat = Schemas['BeatResponse'];
+export type RemoteBeat = Schemas['BeatList']['beats'][number];
 
 export const entrySchema = z.object({
   /** The card as the server last reported it, or as it was created. */

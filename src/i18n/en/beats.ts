@@ -30,6 +30,7 @@ export const beats = {
     shortPage: 'p. {{number}}',
     page: 'Page {{number}}',
     linkedTo: 'Linked to {{heading}}',
+    linked: 'In the script',
     unlinked: 'Not linked',
     broken: 'Link broken · Re-link',
     column: 'Column {{number}}',
@@ -101,6 +102,7 @@ export const beats = {
     up: 'Move up',
     down: 'Move down',
     right: 'Move right',
-    position: 'Column {{column}} of {{columnCount}}, card {{row}} of {{rowCount}}',
+    position:
+      'Column {{column}} of {{columnCount}}, card {{row}} of {{rowCount}}',
   },
 } as const;

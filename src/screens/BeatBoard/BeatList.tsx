@@ -27,7 +27,7 @@ function BeatRow({ beat, columnNumber }: RowProps): ReactElement {
     <View style={styles.row}>
       {columnNumber !== null && (
         <View style={styles.title}>
-          <GroupTitle>{t('card.column', { number: columnNumber })}</GroupTitle>
+          <GroupTitle title={t('card.column', { number: columnNumber })} />
         </View>
       )}
       <Touchable

@@ -44,7 +44,7 @@ export function BoardControls({ hasZoom }: Props): ReactElement {
           icon={Undo2}
           iconSize={18}
           label={t(`undo.${lastStep.type}`)}
-          style={{ backgroundColor: colors.field }}
+          style={[styles.undo, { backgroundColor: colors.field }]}
           onPress={() => undoStep(lastStep)}
         />
       )}
@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  fit: { flexShrink: 1 },
+  fit: { flexShrink: 1, boxShadow: FLOATING_SHADOW },
+  undo: { boxShadow: FLOATING_SHADOW },
   add: {
     width: 56,
     height: 56,

@@ -31,6 +31,8 @@ export function CardFace({
   const isBroken = labels.link.status === 'broken';
   const LinkIcon = isBroken ? Unlink : Link;
   const linkColor = isBroken ? 'warning' : 'mutedText';
+  const anchorLabel =
+    beat.sceneAnchor === beat.title ? t('card.linked') : beat.sceneAnchor;
   const captionProps = {
     variant: 'caption',
     color: 'mutedText',
@@ -79,7 +81,7 @@ export function CardFace({
         <View style={styles.link}>
           <LinkIcon size={11} color={colors[linkColor]} />
           <Text {...captionProps} color={linkColor} style={styles.heading}>
-            {isBroken ? t('card.broken') : beat.sceneAnchor}
+            {isBroken ? t('card.broken') : anchorLabel}
           </Text>
         </View>
       )}

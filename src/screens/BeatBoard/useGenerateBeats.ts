@@ -22,7 +22,9 @@ export function useGenerateBeats(): () => void {
         action: {
           label: t('common:undo'),
           onPress: () => {
-            board.putBeats(addedBeats.map(beat => ({ ...beat, deleted: true })));
+            board.putBeats(
+              addedBeats.map(beat => ({ ...beat, deleted: true })),
+            );
             camera.fitContent();
           },
         },

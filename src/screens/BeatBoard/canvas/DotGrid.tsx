@@ -46,7 +46,13 @@ export const DotGrid = memo(function DotGridView({
             height={SPACING}
             patternUnits="userSpaceOnUse"
           >
-            <Circle cx={1} cy={1} r={1} fill={colors.mutedText} opacity={0.35} />
+            <Circle
+              cx={1}
+              cy={1}
+              r={1}
+              fill={colors.mutedText}
+              opacity={0.35}
+            />
           </Pattern>
         </Defs>
         <Rect width={width} height={height} fill="url(#dots)" />

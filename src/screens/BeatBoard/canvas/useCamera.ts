@@ -126,9 +126,9 @@ export function useCamera(board: Board): Camera {
       scale,
       store,
       saveViewport: viewport => board.setViewport(viewport),
-      setSize: ({ width, height }) => store.setState({ size: { width, height } }),
-      getVisibleRect: () =>
-        toBoardRect(getViewport(), getClearArea()),
+      setSize: ({ width, height }) =>
+        store.setState({ size: { width, height } }),
+      getVisibleRect: () => toBoardRect(getViewport(), getClearArea()),
       fitContent() {
         const rects = board.listBeats().map(getCardRect);
         if (rects.length > 0) {

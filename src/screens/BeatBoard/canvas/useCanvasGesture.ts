@@ -137,7 +137,10 @@ export function useCanvasGesture(
     const pinch = Gesture.Pinch()
       .onTouchesMove(({ allTouches: [first, second] }) => {
         if (first && second) {
-          focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+          focus.set({
+            x: (first.x + second.x) / 2,
+            y: (first.y + second.y) / 2,
+          });
         }
       })
       .onStart(() => {

@@ -56,7 +56,9 @@ export function AppendHeadingSheet({
               label={t('append.link')}
               variant="secondary"
               onPress={() =>
-                closeThenRun(() => interaction.getState().openSheet('link', beat))
+                closeThenRun(() =>
+                  interaction.getState().openSheet('link', beat),
+                )
               }
             />
           )}

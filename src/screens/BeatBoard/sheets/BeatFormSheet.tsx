@@ -49,7 +49,10 @@ export function BeatFormSheet({
   function selectAnchor(anchor: Anchor): void {
     const heading = headings.findHeading({ ...draft, ...anchor });
     const isUntitled = heading !== null && draft.title.trim() === '';
-    updateDraft({ ...anchor, ...(isUntitled && { title: getCardTitle(heading) }) });
+    updateDraft({
+      ...anchor,
+      ...(isUntitled && { title: getCardTitle(heading) }),
+    });
   }
 
   return (
@@ -58,12 +61,18 @@ export function BeatFormSheet({
       isVisible={isVisible}
       onClose={form.isDirty ? () => setDiscardStage('asked') : onClose}
       footer={
-        <Button label={t(beat ? 'common:save' : 'form.add')} onPress={submitForm} />
+        <Button
+          label={t(beat ? 'common:save' : 'form.add')}
+          onPress={submitForm}
+        />
       }
     >
       <SegmentedControl
         label={t('form.kind')}
-        options={BEAT_KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}
+        options={BEAT_KINDS.map(value => ({
+          value,
+          label: t(`kinds.${value}`),
+        }))}
         value={draft.kind}
         onChange={form.setKind}
       />
@@ -84,13 +93,18 @@ export function BeatFormSheet({
         style={styles.note}
         onChangeText={note => updateDraft({ note })}
       />
-      <ColorPicker value={draft.color} onChange={color => updateDraft({ color })} />
+      <ColorPicker
+        value={draft.color}
+        onChange={color => updateDraft({ color })}
+      />
       <View style={styles.link}>
         <Row
           icon={status === 'broken' ? Unlink : Link}
           label={t(`picker.title.${headingKind}`)}
           description={
-            status === 'linked' ? (draft.sceneAnchor ?? '') : t(`card.${status}`)
+            status === 'linked'
+              ? (draft.sceneAnchor ?? '')
+              : t(`card.${status}`)
           }
           onPress={() => {
             Keyboard.dismiss();

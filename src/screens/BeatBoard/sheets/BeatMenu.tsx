@@ -16,7 +16,10 @@ const LINK_LABELS = {
   broken: 'actions.relink',
 } as const;
 
-export function BeatMenu({ beat, ...sheetProps }: BeatSheetProps): ReactElement {
+export function BeatMenu({
+  beat,
+  ...sheetProps
+}: BeatSheetProps): ReactElement {
   const { t } = useTranslation('beats');
   const { headings, interaction } = useBoardSession();
   const { openSheet } = interaction.getState();

@@ -38,7 +38,7 @@ export function HeadingPicker({
   const headingKind = getHeadingKind(content.kind);
   const choices = headings.listHeadings(content.kind);
   const linkedHeading = headings.findHeading(content);
-  const hasAnchor = content.sceneAnchor !== null;
+  const { sceneAnchor } = content;
 
   function selectAnchor(anchor: Anchor): void {
     onSelect(anchor);
@@ -63,7 +63,7 @@ export function HeadingPicker({
       onClose={onClose}
       onHidden={() => setQuery('')}
       footer={
-        hasAnchor && (
+        sceneAnchor !== null && (
           <Button
             label={t('picker.unlink')}
             icon={Unlink}
@@ -74,10 +74,10 @@ export function HeadingPicker({
       }
     >
       <View style={styles.header}>
-        {hasAnchor && !linkedHeading && (
+        {sceneAnchor !== null && !linkedHeading && (
           <Notice
             tone="warning"
-            message={t('picker.broken', { heading: content.sceneAnchor })}
+            message={t('picker.broken', { heading: sceneAnchor })}
           />
         )}
         {choices.length > 0 && (

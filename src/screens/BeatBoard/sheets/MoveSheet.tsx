@@ -20,14 +20,19 @@ const BUTTONS = [
 ] as const;
 
 /** Moves a card without dragging. */
-export function MoveSheet({ beat, ...sheetProps }: BeatSheetProps): ReactElement {
+export function MoveSheet({
+  beat,
+  ...sheetProps
+}: BeatSheetProps): ReactElement {
   const { t } = useTranslation(['beats', 'common']);
   const { colors } = useTheme();
   const { board, camera } = useBoardSession();
 
   function describePosition(): string {
     const columns = groupIntoColumns(board.listBeats());
-    const column = columns.find(beats => beats.some(({ id }) => id === beat.id));
+    const column = columns.find(beats =>
+      beats.some(({ id }) => id === beat.id),
+    );
     return column
       ? t('move.position', {
           column: columns.indexOf(column) + 1,
