@@ -21,6 +21,9 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 const screenOptions = { headerShown: false };
 
+// From iOS 26 a drag anywhere goes back, which competes with text selection.
+const editorOptions = { fullScreenGestureEnabled: false };
+
 // A horizontal drag on the canvas must pan it, not go back.
 const boardOptions = { gestureEnabled: false };
 
@@ -36,7 +39,11 @@ export function SignedInStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Library" component={LibraryScreen} />
-      <Stack.Screen name="Editor" component={EditorScreen} />
+      <Stack.Screen
+        name="Editor"
+        component={EditorScreen}
+        options={editorOptions}
+      />
       <Stack.Screen name="TitlePage" component={TitlePageScreen} />
       <Stack.Screen name="Statistics" component={StatisticsScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
