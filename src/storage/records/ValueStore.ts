@@ -8,9 +8,8 @@ import {
   splitText,
 } from '../encoding';
 import { UnsupportedSchemaError } from '../errors';
+import { BatchingStore, MAX_PART_LENGTH } from './BatchingStore';
 
-/** A code unit takes at most 3 bytes of UTF-8, so a part stays under 1 MB. */
-const MAX_PART_LENGTH = 300_000;
 const REMOVALS_KEY = 'removals';
 const PART_KEY_PATTERN = /^\d+\/(.*)$/s;
 
@@ -30,14 +29,19 @@ function getPartKey(key: string, partIndex: number): string {
 export class ValueStore {
   private partKeys = new Set<string>();
   private obsoletePartKeys = new Set<string>();
+  private readonly keyValueStore: KeyValueStore;
   private readonly profilePrefix: string;
   private readonly prefix: string;
 
   constructor(
-    private readonly keyValueStore: KeyValueStore,
+    deviceStore: KeyValueStore,
     profileId: string,
     private readonly onError: ErrorHandler,
   ) {
+    this.keyValueStore = new BatchingStore(
+      deviceStore,
+      `profile/${profileId}/log/`,
+    );
     this.profilePrefix = `profile/${profileId}/v`;
     this.prefix = `${this.profilePrefix}${SCHEMA_VERSION}/`;
   }

@@ -5,6 +5,13 @@ import { openStorage } from '../openStorage';
 import type { ScriptRepository } from '../ScriptRepository';
 import type { ChangeOrigin, ScriptDocument } from '../types';
 
+/** AsyncStorage fails in this way on Android 11 and earlier. */
+function assertSqlVariableCount(keys: string[]): void {
+  if (keys.length > 999) {
+    throw new Error(`too many SQL variables: ${keys.length}`);
+  }
+}
+
 /** A phone's database and files, which outlive each launch of the app. */
 export class TestDevice {
   readonly entries = new Map<string, string>();
@@ -48,19 +55,24 @@ export class TestDevice {
       onError: error => this.errors.push(error),
       keyValueStore: {
         ...store,
-        getMany: keys => {
+        getMany: async keys => {
+          assertSqlVariableCount(keys);
           this.readKeys.push(...keys);
           return store.getMany(keys);
         },
         setMany: guardWrite(
           entries => {
+            assertSqlVariableCount(Object.keys(entries));
             const content = Object.entries(entries).flat().join('');
             this.transactionSizes.push(Buffer.byteLength(content));
             return store.setMany(entries);
           },
           () => this.isDatabaseFull,
         ),
-        removeMany: guardWrite(store.removeMany),
+        removeMany: guardWrite((keys: string[]) => {
+          assertSqlVariableCount(keys);
+          return store.removeMany(keys);
+        }),
       },
       files: {
         ...files,
