@@ -1,10 +1,23 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OverlayHost, useOverlayQueue } from './OverlayHost';
+import { WindowContent, useOverlayQueue } from './OverlayHost';
+import { useOverlayWindow } from './overlayWindow';
 
 const animations = {
   bottom: { animationIn: 'slideInUp', animationOut: 'slideOutDown' },
@@ -15,6 +28,8 @@ const animations = {
 const ENTER_DURATION_MS = 220;
 const EXIT_DURATION_MS = 160;
 const BACKDROP_OPACITY = 0.55;
+/** iOS reports no dismissal for a modal that it never presented. */
+export const DISMISSAL_TIMEOUT_MS = 500;
 
 export interface OverlayProps {
   isVisible: boolean;
@@ -29,20 +44,16 @@ interface Props extends OverlayProps {
   placement: keyof typeof animations;
 }
 
-/** The only user of react-native-modal. To stack two overlays, render one inside the other. */
+/** To stack two overlays, render one inside the other. */
 export function Overlay({
-  isVisible,
-  onClose,
+  isVisible: isRequested,
   onHidden,
-  placement,
-  children,
+  ...modalProps
 }: Props): ReactElement | null {
   const id = useId();
-  const { presentedId, enqueue, remove } = useOverlayQueue();
+  const { presentedId, enqueue, remove, isOpen } = useOverlayWindow();
   const isPresented = presentedId === id;
-  const isMotionReduced = useReducedMotion();
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const isVisible = isRequested && isOpen;
 
   useEffect(() => {
     if (isVisible) {
@@ -58,9 +69,56 @@ export function Overlay({
     return null;
   }
   return (
+    <OverlayModal
+      {...modalProps}
+      isVisible={isVisible}
+      onHidden={() => {
+        remove(id);
+        onHidden?.();
+      }}
+    />
+  );
+}
+
+/** The only user of react-native-modal. It is mounted once for each presentation. */
+function OverlayModal({
+  isVisible,
+  onClose,
+  onHidden,
+  placement,
+  children,
+}: Required<Props>): ReactElement {
+  const nestedQueue = useOverlayQueue();
+  const isMotionReduced = useReducedMotion();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [hasEntered, setHasEntered] = useState(false);
+  const [isDismissing, setIsDismissing] = useState(false);
+  const handleDismissalTimeout = useEffectEvent(onHidden);
+
+  useEffect(() => {
+    if (isDismissing) {
+      const timer = setTimeout(
+        () => handleDismissalTimeout(),
+        DISMISSAL_TIMEOUT_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isDismissing]);
+
+  // UIKit dismisses asynchronously, after the exit animation, and refuses to
+  // present another modal or a share sheet in the meantime.
+  const hideHandlers =
+    Platform.OS === 'ios'
+      ? { onModalHide: () => setIsDismissing(true), onDismiss: onHidden }
+      : { onModalHide: onHidden };
+
+  return (
     <Modal
       {...animations[isMotionReduced ? 'center' : placement]}
-      isVisible={isVisible}
+      {...hideHandlers}
+      // On iOS, dismissing a modal that presents another dismisses only the other.
+      isVisible={isVisible || nestedQueue.presentedId !== undefined}
       animationInTiming={ENTER_DURATION_MS}
       animationOutTiming={EXIT_DURATION_MS}
       backdropTransitionInTiming={ENTER_DURATION_MS}
@@ -72,13 +130,14 @@ export function Overlay({
       statusBarTranslucent
       useNativeDriverForBackdrop
       onBackButtonPress={onClose}
-      onModalHide={() => {
-        remove(id);
-        onHidden?.();
-      }}
+      onModalShow={() => setHasEntered(true)}
       style={styles.modal}
     >
-      <OverlayHost>
+      <WindowContent
+        queue={nestedQueue}
+        isOpen={isVisible}
+        canShowKeyboard={hasEntered || Platform.OS !== 'android'}
+      >
         <Pressable
           accessible={false}
           focusable={false}
@@ -93,7 +152,7 @@ export function Overlay({
         >
           {children}
         </KeyboardAvoidingView>
-      </OverlayHost>
+      </WindowContent>
     </Modal>
   );
 }

@@ -4,24 +4,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { createRequiredContext } from '../../hooks/createRequiredContext';
 import { ToastView } from '../toast/ToastView';
+import { OverlayWindowContext, type OverlayQueue } from './overlayWindow';
 
-interface OverlayQueue {
-  /** The overlay that is presented, including while it animates out. */
-  presentedId: string | undefined;
-  enqueue(id: string): void;
-  remove(id: string): void;
-}
-
-export const [OverlayQueueContext, useOverlayQueue] =
-  createRequiredContext<OverlayQueue>('OverlayHost');
-
-/**
- * Wraps the content of one native window. iOS presents one modal per window and
- * drops a second one, so sibling overlays take turns. Toasts show in the top window.
- */
-export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+/** iOS presents one modal per window and drops a second one, so sibling overlays take turns. */
+export function useOverlayQueue(): OverlayQueue {
   const [ids, setIds] = useState<string[]>([]);
   const actions = useMemo(
     () => ({
@@ -37,15 +24,41 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     [],
   );
   const presentedId = ids.at(0);
-  const queue = useMemo(
-    () => ({ ...actions, presentedId }),
-    [actions, presentedId],
+  return useMemo(() => ({ ...actions, presentedId }), [actions, presentedId]);
+}
+
+interface WindowProps extends PropsWithChildren {
+  queue: OverlayQueue;
+  isOpen: boolean;
+  canShowKeyboard: boolean;
+}
+
+/** Wraps the content of one native window. Toasts show in the top window. */
+export function WindowContent({
+  queue,
+  isOpen,
+  canShowKeyboard,
+  children,
+}: WindowProps): ReactElement {
+  const overlayWindow = useMemo(
+    () => ({ ...queue, isOpen, canShowKeyboard }),
+    [queue, isOpen, canShowKeyboard],
   );
 
   return (
-    <OverlayQueueContext value={queue}>
+    <OverlayWindowContext value={overlayWindow}>
       {children}
-      {presentedId === undefined && <ToastView />}
-    </OverlayQueueContext>
+      {queue.presentedId === undefined && <ToastView />}
+    </OverlayWindowContext>
+  );
+}
+
+/** Wraps the content of the app's main window. */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  const queue = useOverlayQueue();
+  return (
+    <WindowContent queue={queue} isOpen canShowKeyboard>
+      {children}
+    </WindowContent>
   );
 }

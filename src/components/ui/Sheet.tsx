@@ -10,7 +10,6 @@ import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
 
-const SWIPE_ACTIVATION_DISTANCE = 8;
 const SWIPE_CLOSE_DISTANCE = 40;
 
 interface Props extends OverlayProps {
@@ -43,8 +42,8 @@ export function Sheet({
   const swipeResponder = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, gesture) =>
-          gesture.dy > SWIPE_ACTIVATION_DISTANCE,
+        // A Modal claims every touch that no child claims at its start.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderRelease: (_, gesture) => {
           if (gesture.dy > SWIPE_CLOSE_DISTANCE) {
             onClose();

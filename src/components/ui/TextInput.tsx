@@ -1,10 +1,17 @@
-import type { ReactElement, Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { textStyles, useTheme } from '../../theme';
+import { useOverlayWindow } from './overlayWindow';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -12,12 +19,28 @@ export interface TextInputProps extends NativeTextInputProps {
 
 /** A text input in the theme's colours, with no frame. */
 export function TextInput({
+  ref,
+  autoFocus = false,
   style,
   ...inputProps
 }: TextInputProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const inputRef = useRef<NativeTextInput>(null);
+  const { canShowKeyboard } = useOverlayWindow();
+  const shouldFocus = autoFocus && canShowKeyboard;
+
+  useImperativeHandle(ref, () => inputRef.current as NativeTextInput, []);
+
+  useEffect(() => {
+    if (shouldFocus) {
+      inputRef.current?.focus();
+    }
+  }, [shouldFocus]);
+
   return (
     <NativeTextInput
+      ref={inputRef}
+      autoFocus={shouldFocus}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.mutedText}
