@@ -11,6 +11,7 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import type { Files } from '../types';
@@ -29,21 +30,21 @@ async function readBytes(path: string): Promise<Uint8Array> {
   return toByteArray(await readFile(path, 'base64'));
 }
 
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await createParentDirectory(path);
+  await writeFile(path, fromByteArray(bytes), 'base64');
+}
+
 export const nativeFiles: Files = {
   documentsDirectory: DocumentDirectoryPath,
   cacheDirectory: CachesDirectoryPath,
   readBytes,
+  writeBytes,
   deletePath,
-  readText: path => readFile(path, 'utf8'),
+  // The library's own UTF-8 conversion is a JavaScript loop over an array of bytes.
+  readText: async path => utf8toStringLoose(await readBytes(path)),
+  writeText: (path, text) => writeBytes(path, utf8fromStringLoose(text)),
   createDirectory: path => mkdir(path),
-  async writeText(path, text) {
-    await createParentDirectory(path);
-    await writeFile(path, text, 'utf8');
-  },
-  async writeBytes(path, bytes) {
-    await createParentDirectory(path);
-    await writeFile(path, fromByteArray(bytes), 'base64');
-  },
   async listDirectory(path) {
     const entries = (await exists(path)) ? await readDir(path) : [];
     return entries.map(entry => ({

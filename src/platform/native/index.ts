@@ -22,7 +22,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     share: nativeShare,
     picker: nativePicker,
     clipboard: { copyText: text => Clipboard.setString(text) },
-    network: createNativeNetwork(apiUrl),
+    network: createNativeNetwork(),
     appState: nativeAppState,
     links: nativeLinks,
     WebView: NativeWebView,

@@ -1,12 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Network } from '../types';
 
-export function createNativeNetwork(apiUrl: string): Network {
-  // The default reachability probe is a third party's address.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.ok,
-  });
+export function createNativeNetwork(): Network {
+  // Only `isConnected` is read, and the default probe calls a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
 
   let isOnline = true;
   const listeners = new Set<(isOnline: boolean) => void>();
@@ -15,6 +13,12 @@ export function createNativeNetwork(apiUrl: string): Network {
     if (nextIsOnline !== isOnline) {
       isOnline = nextIsOnline;
       listeners.forEach(listener => listener(isOnline));
+    }
+  });
+  // A suspended app receives no network events.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      NetInfo.refresh().catch(console.warn);
     }
   });
 
