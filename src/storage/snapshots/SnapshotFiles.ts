@@ -19,7 +19,10 @@ const contentSchema = z.object({
   text: z.string(),
   attachments: z.record(z.string(), z.unknown()),
 });
-/** `SEQUENCE-CREATED_AT-REASON.snapshot`: listing needs no file to be read. */
+/**
+ * `SEQUENCE-CREATED_AT-REASON.snapshot`: listing needs no file to be read.
+ * SnapshotBackupAgent.kt selects files by these names.
+ */
 const SNAPSHOT_FILE_PATTERN = /^(\d+-(\d+)-(\w+))\.snapshot$/;
 const METADATA_FILE_NAME = 'metadata';
 const PARTIAL_FILE_NAME = 'partial';

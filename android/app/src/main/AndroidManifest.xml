@@ -16,6 +16,8 @@
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="true"
+      android:backupAgent=".SnapshotBackupAgent"
+      android:fullBackupOnly="true"
       android:fullBackupContent="@xml/backup_rules"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
