@@ -5,7 +5,6 @@ import type {
 } from '../../../phonetic/protocol';
 import type { ExtensionChannel } from '../../protocol';
 import { commitComposition } from '../composition';
-import { isSameText } from './committedWords';
 import { phoneticField, receiveMessage } from './phoneticField';
 import { findReplaceableWord, replaceWord } from './replaceWord';
 
@@ -14,28 +13,43 @@ export type PhoneticChannel = ExtensionChannel<
   PhoneticPageMessage
 >;
 
+/** Drawing the strip costs as much as a key, so it waits for a pause in typing. */
+const LOOKUP_DELAY_MS = 80;
+
 /** Asks the host for candidates, and applies the replacements that are known. */
 export class PhoneticPlugin implements PluginValue {
-  readonly destroy: () => void;
+  private readonly unsubscribe: () => void;
   private readonly requestedWords = new Set<string>();
-  private isLookupScheduled = false;
+  private lookupTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly view: EditorView,
     private readonly channel: PhoneticChannel,
   ) {
-    this.destroy = channel.subscribe(message => this.receive(message));
+    this.unsubscribe = channel.subscribe(message => this.receive(message));
   }
 
-  update({ state }: ViewUpdate): void {
-    const { activeWord, lookup, committedWords } = state.field(phoneticField);
+  destroy(): void {
+    clearTimeout(this.lookupTimer);
+    this.unsubscribe();
+  }
+
+  update({ state, startState }: ViewUpdate): void {
+    const { activeWord, committedWords } = state.field(phoneticField);
     for (const word of committedWords) {
       if (word.replacement === null) {
         this.requestCandidates(word.latin);
       }
     }
-    if (activeWord && !isSameText(activeWord.latin, lookup?.latin ?? '')) {
-      this.scheduleActiveLookup();
+    const latin = activeWord?.latin;
+    if (latin !== startState.field(phoneticField).activeWord?.latin) {
+      clearTimeout(this.lookupTimer);
+      if (latin !== undefined) {
+        this.lookupTimer = setTimeout(
+          () => this.requestCandidates(latin),
+          LOOKUP_DELAY_MS,
+        );
+      }
     }
     if (findReplaceableWord(state)) {
       // A view cannot be updated from inside its own update.
@@ -58,23 +72,6 @@ export class PhoneticPlugin implements PluginValue {
       view.contentDOM.blur();
       view.focus();
     }
-  }
-
-  /** Asks after the next paint, so that the typed letter is drawn first. */
-  private scheduleActiveLookup(): void {
-    if (this.isLookupScheduled) {
-      return;
-    }
-    this.isLookupScheduled = true;
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        this.isLookupScheduled = false;
-        const { activeWord } = this.view.state.field(phoneticField);
-        if (activeWord) {
-          this.requestCandidates(activeWord.latin);
-        }
-      }),
-    );
   }
 
   private requestCandidates(word: string): void {
