@@ -1,11 +1,21 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** These hold no app code, and many files that Metro would index and watch. */
+const IGNORED_DIRECTORIES = ['bench', 'build', 'server'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+function createDirectoryPattern(name) {
+  const directory = path.join(__dirname, name, path.sep);
+  return new RegExp(`^${directory.replace(/\W/g, '\\$&')}`);
+}
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      IGNORED_DIRECTORIES.map(createDirectoryPattern),
+    ].flat(),
+  },
+});
