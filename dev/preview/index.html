@@ -32,6 +32,10 @@
       #root {
         display: flex;
       }
+      /* As in React Native, an icon in a row does not shrink. */
+      svg {
+        flex-shrink: 0;
+      }
       /* A phone draws no focus ring around a text input or a modal. */
       input,
       textarea,
