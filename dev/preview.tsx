@@ -38,6 +38,8 @@ const platform: Platform = {
   WebView: IframeWebView,
   recorder: createBrowserRecorder(files),
   billing: createFakeBilling(createBrowserKeyValueStore('billing')),
+  // The preview draws no keyboard and no system sheet.
+  setColorScheme: () => {},
 };
 
 // End-to-end tests run the production build and start from empty storage.

@@ -121,4 +121,6 @@ export interface Platform {
   WebView: ComponentType<WebViewProps>;
   recorder: Recorder;
   billing: Billing;
+  /** Sets the scheme of the keyboard and of system sheets; `null` follows the system. */
+  setColorScheme(scheme: 'light' | 'dark' | null): void;
 }

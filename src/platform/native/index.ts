@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import type { Platform } from '../types';
 import { nativeAppState } from './appState';
 import { createNativeBilling } from './billing';
@@ -28,5 +29,7 @@ export function createNativePlatform(apiUrl: string): Platform {
     WebView: NativeWebView,
     recorder: createNativeRecorder(),
     billing: createNativeBilling(),
+    setColorScheme: scheme =>
+      Appearance.setColorScheme(scheme ?? 'unspecified'),
   };
 }
