@@ -1,11 +1,22 @@
 """The engine, the declarative base, and one session per request or task."""
 
+from contextlib import suppress
 from datetime import datetime
 from typing import Any, ClassVar
 
 from flask import Flask, current_app, g
 from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
+
+CONNECTION_OPTIONS = {
+    "options": "-c timezone=UTC",
+    # Without these, a host that vanishes without closing its sockets blocks a request for hours.
+    "connect_timeout": 5,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "tcp_user_timeout": 10_000,
+}
 
 
 class Base(DeclarativeBase):
@@ -28,7 +39,7 @@ def parse_database_url(database_url: str) -> URL:
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         parse_database_url(database_url),
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
         pool_pre_ping=True,
         # Bound parameters hold script text and tokens, which must stay out of the logs.
         hide_parameters=True,
@@ -58,4 +69,6 @@ def get_session() -> Session:
 
 def close_session(_error: BaseException | None) -> None:
     if "session" in g:
-        g.pop("session").close()
+        # Closing rolls back, which a lost connection has already done. The response stands.
+        with suppress(OperationalError):
+            g.pop("session").close()

@@ -34,6 +34,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
         broker_url=settings.redis_url,
         broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
         broker_connection_retry_on_startup=True,
+        # By default a worker exits after 100 attempts to reconnect.
+        broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         task_routes=memo_tasks.TASK_ROUTES,

@@ -7,6 +7,7 @@ A test module customises the server by overriding `settings` or `services`:
         return settings.model_copy(update={"password_limit_per_address": "2 per minute"})
 """
 
+import socket
 import uuid
 from datetime import timedelta
 
@@ -22,6 +23,7 @@ from dev.databases import (
     drop_database,
     migrate_database,
 )
+from dev.mail_sink import Mailbox, start_mail_sink
 from dev.settings import load_dev_settings
 from sceneway.app import create_app
 from sceneway.auth.models import Profile
@@ -46,8 +48,20 @@ def database_url():
 
 
 @pytest.fixture
-def settings(database_url):
-    return load_dev_settings(database_url=database_url)
+def settings(database_url, tmp_path):
+    with socket.create_server(("127.0.0.1", 0)) as probe:
+        free_port = probe.getsockname()[1]
+    return load_dev_settings(
+        database_url=database_url, media_directory=tmp_path / "media", smtp_port=free_port
+    )
+
+
+@pytest.fixture
+def mailbox(settings):
+    """Start the mail server that `settings` names."""
+    sink = start_mail_sink(settings)
+    yield Mailbox(settings)
+    sink.stop()
 
 
 @pytest.fixture

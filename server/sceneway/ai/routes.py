@@ -1,3 +1,4 @@
+import logging
 from typing import Any
 
 from apiflask import APIBlueprint
@@ -11,7 +12,10 @@ from sceneway.ai.schemas import GenerationRequest
 from sceneway.auth.guards import get_current_profile, require_profile
 from sceneway.context import get_services, get_settings
 from sceneway.database import get_session, get_session_factory
+from sceneway.errors import OUTAGE_ERRORS
 from sceneway.rate_limits import enforce_rate_limit
+
+logger = logging.getLogger(__name__)
 
 blueprint = APIBlueprint("ai", __name__)
 
@@ -38,8 +42,9 @@ RESPONSES: dict[int | str, dict[str, str | dict[str, dict[str, Any]]]] = {
 def generate_text(body: GenerationRequest) -> Response:
     """Stream screenplay text.
 
-    Each `text` event holds a JSON string. The last event is `done`, or `error` with a code and a
-    message. An error is refunded. Closing the connection cancels the request, which stays charged.
+    Each `text` event holds a JSON string. The last event is `done` with `isTruncated`, or `error`
+    with a code and a message. An error is refunded. Closing the connection cancels the request,
+    which stays charged.
     """
     settings = get_settings()
     profile = get_current_profile()
@@ -48,11 +53,20 @@ def generate_text(body: GenerationRequest) -> Response:
     request = charge_request(get_session(), profile.id, body)
     completion = get_services().ai.language_model.create_completion(build_messages(body))
     session_factory = get_session_factory()
+    is_finished = False
 
     def finish(status: RequestStatus) -> None:
+        """Only the first status counts, also when it could not be stored."""
+        nonlocal is_finished
+        if is_finished:
+            return
+        is_finished = True
         completion.close()
-        with session_factory() as session:
-            finish_request(session, request, status)
+        try:
+            with session_factory() as session:
+                finish_request(session, request, status)
+        except OUTAGE_ERRORS:
+            logger.exception("Request %s stays streaming until it is refunded.", request.id)
 
     response = Response(
         stream_events(completion, settings, finish),

@@ -58,6 +58,7 @@ def delete_account() -> str:
     profile = get_current_profile()
     session.execute(delete(MagicLink).where(MagicLink.email == profile.email))
     session.execute(delete(Profile).where(Profile.id == profile.id))
-    session.commit()
+    # After the commit nobody could repeat a clean-up that a crash interrupted.
     profile_deleted.send(profile.id)
+    session.commit()
     return ""

@@ -1,42 +1,14 @@
-import json
-import uuid
-
 import pytest
 
-
-@pytest.fixture
-def create_body():
-    def create(**fields):
-        return {
-            "id": str(uuid.uuid4()),
-            "scriptId": str(uuid.uuid4()),
-            "mode": "rewrite",
-            "prompt": "",
-            "context": "INT. MILL - DAY\n\nNILA\n",
-            "selection": "Go.",
-            "characterNames": ["NILA"],
-            **fields,
-        }
-
-    return create
+from tests.ai.requests import build_generation_request
 
 
 @pytest.fixture
-def generate(create_client, create_body):
+def generate(create_client):
     """Send a request and read its whole response."""
 
     def send(profile, **fields):
-        body = create_body(**fields)
+        body = build_generation_request(**fields)
         return create_client(profile).post("/ai/generate", json=body, buffered=True)
 
     return send
-
-
-@pytest.fixture
-def read_events():
-    def read(response):
-        blocks = [block for block in response.text.split("\n\n") if block.startswith("event: ")]
-        pairs = [block.removeprefix("event: ").split("\ndata: ") for block in blocks]
-        return [(name, json.loads(data)) for name, data in pairs]
-
-    return read

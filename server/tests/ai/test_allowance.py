@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from sceneway.ai.models import AiRequest
 from sceneway.ai.tasks import refund_abandoned_requests
+from tests.ai.requests import build_generation_request
 
 
 @pytest.fixture
@@ -52,11 +53,11 @@ def test_failure_is_refunded_to_its_source(create_profile, generate, get_usage, 
     assert get_usage(profile) == (used_count, 30)
 
 
-def test_cancelled_request_is_charged(
-    create_profile, create_client, create_body, get_usage, session
-):
+def test_cancelled_request_is_charged(create_profile, create_client, get_usage, session):
     profile = create_profile()
-    create_client(profile).post("/ai/generate", json=create_body(prompt="[slow]")).close()
+    create_client(profile).post(
+        "/ai/generate", json=build_generation_request(prompt="[slow]")
+    ).close()
     assert session.scalar(select(AiRequest.status)) == "cancelled"
     assert get_usage(profile) == (1, 30)
 
@@ -89,13 +90,15 @@ def test_invalid_request_is_refused_without_a_charge(create_profile, generate, g
 
 
 def test_concurrent_requests_charge_exactly_the_allowance(
-    create_profile, create_client, create_body, get_usage, session
+    create_profile, create_client, get_usage, session
 ):
     profile = create_profile()
     clients = [create_client(profile) for _ in range(50)]
 
     def send(client):
-        return client.post("/ai/generate", json=create_body(), buffered=True).status_code
+        return client.post(
+            "/ai/generate", json=build_generation_request(), buffered=True
+        ).status_code
 
     with ThreadPoolExecutor(len(clients)) as executor:
         assert Counter(executor.map(send, clients)) == {200: 33, 429: 17}
@@ -119,11 +122,11 @@ def test_pro_is_limited_to_30_requests_a_minute(create_profile, generate):
 
 class TestAbandonedRequest:
     @pytest.fixture
-    def profile(self, create_profile, create_client, create_body, time_machine):
+    def profile(self, create_profile, create_client, time_machine):
         """Has one streaming request, whose response is never read or closed."""
         time_machine.move_to(datetime(2027, 3, 1, 23, 50, tzinfo=UTC))
         profile = create_profile()
-        create_client(profile).post("/ai/generate", json=create_body())
+        create_client(profile).post("/ai/generate", json=build_generation_request())
         return profile
 
     def test_is_refunded_once(self, profile, get_usage, time_machine):
