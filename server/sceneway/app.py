@@ -15,6 +15,7 @@ from sceneway.config import Settings
 from sceneway.database import init_database
 from sceneway.errors import register_error_handlers
 from sceneway.jobs import init_celery
+from sceneway.json_provider import JsonProvider
 from sceneway.memos import routes as memo_routes
 from sceneway.rate_limits import init_rate_limits
 from sceneway.services import Services
@@ -38,8 +39,7 @@ def create_api() -> APIFlask:
     """Create the routes alone, which is all that the OpenAPI document needs."""
     app = APIFlask("sceneway", title="Sceneway API", version="1", spec_path=None, docs_path=None)
     app.openapi_version = "3.1.0"
-    # Escaping would double the size of Indic text.
-    app.json.ensure_ascii = False  # type: ignore[attr-defined]
+    app.json = JsonProvider(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

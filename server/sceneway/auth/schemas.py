@@ -16,7 +16,11 @@ def normalize_email(value: str) -> str:
     return validate_email(value.strip(), test_environment=True).normalized.lower()
 
 
-Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+Email = Annotated[
+    str,
+    Field(max_length=320, json_schema_extra={"format": "idn-email"}),
+    AfterValidator(normalize_email),
+]
 Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 Token = Annotated[str, Field(min_length=1, max_length=1024)]
 
@@ -31,7 +35,8 @@ class MagicLinkRequest(ApiModel):
 
 
 class MagicLinkVerificationRequest(ApiModel):
-    token: Token
+    # A link that a mail client cut short has an empty token, which is refused as unknown.
+    token: str
 
 
 class RefreshTokenRequest(ApiModel):

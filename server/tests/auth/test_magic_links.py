@@ -1,10 +1,9 @@
-import socket
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
 
-from dev.mail_sink import FAILING_DOMAIN, Mailbox, start_mail_sink
+from dev.mail_sink import FAILING_DOMAIN
 from sceneway.auth.models import MagicLink
 from sceneway.clock import get_current_time
 from tests.auth.requests import EMAIL, create_headers, get_account, refresh_tokens, sign_in
@@ -12,20 +11,11 @@ from tests.auth.requests import EMAIL, create_headers, get_account, refresh_toke
 
 @pytest.fixture
 def settings(settings):
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
     limits = {
         "magic_link_limit_per_address": "2 per hour",
         "magic_link_limit_per_client": "3 per hour",
     }
-    return settings.model_copy(update={"smtp_port": port, **limits})
-
-
-@pytest.fixture
-def mailbox(settings):
-    sink = start_mail_sink(settings)
-    yield Mailbox(settings)
-    sink.stop()
+    return settings.model_copy(update=limits)
 
 
 @pytest.fixture
@@ -94,8 +84,9 @@ def test_earlier_link_works_after_a_resend(client, receive_token):
     assert verify_token(client, first_token).status_code == 200
 
 
-def test_unknown_token_is_refused(client):
-    assert verify_token(client, "unknown").json["code"] == "magic_link_invalid"
+@pytest.mark.parametrize("token", ["unknown", ""])
+def test_unknown_token_is_refused(client, token):
+    assert verify_token(client, token).json["code"] == "magic_link_invalid"
 
 
 def test_first_link_clears_a_password_set_by_someone_else(client, signed_in, receive_token):

@@ -44,6 +44,11 @@ class AppleStore:
             create_certificate("Root", root_key, "Root", root_key),
         ]
 
+    def write_root_certificate(self, directory):
+        path = directory / "root.cer"
+        path.write_bytes(self.chain[2].public_bytes(Encoding.DER))
+        return path
+
     def get_timestamp(self, day_offset):
         """Return Apple's form, milliseconds, of a time relative to the store's creation."""
         return int((self.start_time + timedelta(days=day_offset)).timestamp() * 1000)

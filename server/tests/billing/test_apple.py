@@ -3,7 +3,6 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
-from cryptography.hazmat.primitives.serialization import Encoding
 from hypothesis import given
 from hypothesis import strategies as st
 
@@ -19,8 +18,7 @@ def store():
 
 @pytest.fixture
 def settings(settings, store, tmp_path):
-    path = tmp_path / "root.cer"
-    path.write_bytes(store.chain[2].public_bytes(Encoding.DER))
+    path = store.write_root_certificate(tmp_path)
     return settings.model_copy(update={"apple_root_certificate_path": path})
 
 
