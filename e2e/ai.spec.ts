@@ -8,6 +8,7 @@ const CONTINUATION =
   'He reads her ticket, then her face. His thumb covers the name.\n\n' +
   'CONDUCTOR\nYour father took this train every Friday.\n\nThe carriage lights stutter and hold.';
 const REWRITE = 'Two tickets, one berth. Somebody sleeps standing up.';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 function openScript(device: Device, profile?: ProfileFields) {
   return openNewScript(device, SCRIPT, profile);
@@ -81,6 +82,27 @@ test('offline, the sheet is disabled and says why', async ({
   await openAiSheet(device);
   await expect(page.getByText('AI needs a connection')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+});
+
+test('offline, the daily allowance returns at midnight UTC', async ({
+  device,
+  page,
+}) => {
+  await openScript(device, { aiUsedToday: 3 });
+  await device.goOffline();
+  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await openAiSheet(device);
+  await expect(page.getByText('3 of 3 today · 30 credits')).toBeVisible();
+});
+
+test('a stalled stream shows a toast', async ({ device, page }) => {
+  await openScript(device);
+  await page.route('**/ai/generate', () => new Promise(() => {}));
+  await page.clock.install();
+  await generateText(device);
+  await expect(page.getByText('Writing…')).toBeVisible();
+  await page.clock.fastForward('00:20');
+  await expect(page.getByText(/^AI lost its connection/)).toBeVisible();
 });
 
 test('an over-long prompt is kept and cannot be sent', async ({
@@ -160,6 +182,16 @@ test('a failed rewrite keeps the original and the new text', async ({
   await editor.expectText(`${SCRIPT}\nTwo tickets, one berth.`);
 });
 
+test('a rewrite that the length limit cut short keeps the original', async ({
+  device,
+  page,
+}) => {
+  const editor = await openScript(device);
+  await generateText(device, { mode: 'Rewrite dialogue', prompt: '[length]' });
+  await expect(page.getByText(/^Kept both/)).toBeVisible();
+  await editor.expectText(`${SCRIPT}\n${REWRITE}`);
+});
+
 test('a speech that is edited during its rewrite is kept', async ({
   device,
 }) => {
@@ -180,6 +212,30 @@ test('Try again replaces the last result', async ({ device, page }) => {
   await editor.expectText(`${SCRIPT}\n\n${CONTINUATION}`);
   await openAiSheet(device);
   await expect(page.getByText('1 of 3 today · 30 credits')).toBeVisible();
+});
+
+test('Try again rewrites the same selection', async ({ device, page }) => {
+  const editor = await openScript(device);
+  const from = SCRIPT.indexOf('berth');
+  await editor.select(from, from + 'berth'.length);
+  await generateText(device, { mode: 'Rewrite dialogue' });
+  await device.tapButton('Try again');
+  await expect(page.getByText('Rewritten')).toBeVisible();
+  await editor.expectText(SCRIPT.replace('berth', REWRITE));
+});
+
+test('Try again writes at the same position after the cursor has moved', async ({
+  device,
+  page,
+}) => {
+  const editor = await openScript(device);
+  await generateText(device, { prompt: '[slow]' });
+  await editor.moveCaretAfter('SLEEPER');
+  await expect(editor.getLine('He reads')).toBeVisible();
+  await device.tapButton('Stop');
+  await device.tapButton('Try again');
+  await expect(page.getByText('Writing…')).toBeVisible();
+  await expect.poll(() => editor.getText()).toContain(`${SCRIPT}\n\nHe reads`);
 });
 
 test('Copy puts the generated text on the clipboard', async ({

@@ -1,7 +1,8 @@
 """A stand-in for the model server, behind the real client.
 
 It streams a fixed text. A keyword in the writer's prompt changes that: `[429]` refuses the
-request, `[error]` fails mid-stream, and `[slow]` takes half a second for each word.
+request, `[error]` fails mid-stream, `[length]` ends at the token limit, and `[slow]` takes half a
+second for each word.
 """
 
 import json
@@ -50,7 +51,7 @@ def stream_reply(message: str) -> Iterator[bytes]:
             return
         time.sleep(SLOW_CHUNK_DELAY_SECONDS if "[slow]" in message else CHUNK_DELAY_SECONDS)
         yield format_chunk(word)
-    yield format_chunk(None, "stop")
+    yield format_chunk(None, "length" if "[length]" in message else "stop")
     yield b"data: [DONE]\n\n"
 
 

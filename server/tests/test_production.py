@@ -34,6 +34,7 @@ def environment(monkeypatch):
         ("PUBLIC_URL", "http://api.sceneway.test"),
         ("SMTP_SECURITY", "none"),
         ("PASSWORD_LIMIT_PER_CLIENT", "often"),
+        ("AI_PRO_RATE_LIMIT", "often"),
         ("APPLE_ROOT_CERTIFICATE_PATH", "missing.cer"),
     ],
 )

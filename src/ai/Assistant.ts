@@ -1,19 +1,24 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { getErrorCode } from '../api/errors';
-import type { StreamPlacement } from '../editor/protocol';
+import type { StreamPlacement, TextRange } from '../editor/protocol';
 import type { EditorHandle } from '../editor/types';
 import { FountainDocument } from '../fountain';
-import type { ScriptDocument } from '../storage/types';
+import type { DocumentChange, ScriptDocument } from '../storage/types';
 import { ChunkBuffer } from './ChunkBuffer';
 import { getPlacement } from './placement';
 import { getCharacterNames, getContext } from './scriptContext';
-import type { GenerationMode, GenerationRequest } from './types';
+import type {
+  GenerationMode,
+  GenerationRequest,
+  StreamEnd,
+  StreamOptions,
+} from './types';
 
 export interface GenerationResult {
   text: string;
   /** `keptBoth`: a rewrite did not replace its original. */
-  kind: 'added' | 'stopped' | 'replaced' | 'keptBoth';
+  kind: 'added' | 'stopped' | 'truncated' | 'replaced' | 'keptBoth';
 }
 
 export interface AssistantState {
@@ -32,11 +37,18 @@ export interface AssistantOptions {
   document: ScriptDocument;
   streamText(
     request: GenerationRequest,
-    options: { signal: AbortSignal; onText(text: string): void },
-  ): Promise<void>;
+    options: StreamOptions,
+  ): Promise<StreamEnd>;
   onError(error: unknown): void;
   /** A request has ended, so the allowance may have changed. */
   onSettled(): void;
+}
+
+/** What the writer asked for, and where in the script. */
+interface GenerationInput {
+  mode: GenerationMode;
+  prompt: string;
+  range: TextRange;
 }
 
 /** Runs the generations of one open script, one at a time. */
@@ -52,18 +64,27 @@ export class Assistant {
 
   private controller: AbortController | null = null;
   private parsed: FountainDocument | null = null;
+  /** Its range is mapped through every change, so that a retry finds the same passage. */
+  private lastInput: GenerationInput | null = null;
+  private isRetryPending = false;
 
   constructor(private readonly options: AssistantOptions) {}
 
   /** Watches the script. The returned function stops watching and generating. */
   connect(): () => void {
-    const unsubscribe = this.options.document.subscribe(({ origin }) => {
-      if (origin !== 'remote') {
-        this.dismissResult();
-      }
-    });
+    const { document, editor } = this.options;
+    const subscriptions = [
+      document.subscribe(change => this.handleChange(change)),
+      editor.store.subscribe((state, previousState) => {
+        // A reloaded page has no undo history.
+        if (state.loadCount !== previousState.loadCount) {
+          this.isRetryPending = false;
+          this.dismissResult();
+        }
+      }),
+    ];
     return () => {
-      unsubscribe();
+      subscriptions.forEach(unsubscribe => unsubscribe());
       this.stop();
     };
   }
@@ -105,37 +126,61 @@ export class Assistant {
 
   /** Undoes the last result, then repeats its request on the restored text. */
   retry(): void {
-    const { editor, document } = this.options;
-    const unsubscribe = document.subscribe(() => {
-      unsubscribe();
-      // The editor publishes its selection after the change.
-      setTimeout(() => this.generate(), 0);
-    });
+    this.isRetryPending = true;
     this.dismissResult();
-    editor.undo();
+    this.options.editor.undo();
   }
 
-  async generate(): Promise<void> {
-    const { mode, isGenerating } = this.store.getState();
-    if (isGenerating) {
+  generate(): Promise<void> {
+    const { mode, prompt } = this.store.getState();
+    const range = this.options.editor.getSelection();
+    return this.runGeneration({ mode, prompt, range });
+  }
+
+  private handleChange({ changes, origin }: DocumentChange): void {
+    const input = this.lastInput;
+    if (input === null) {
       return;
     }
-    const placement = this.getPlacement(mode);
+    const { from, to } = input.range;
+    input.range = { from: changes.mapPos(from, -1), to: changes.mapPos(to, 1) };
+    if (origin === 'remote') {
+      return;
+    }
+    this.dismissResult();
+    if (this.isRetryPending) {
+      this.isRetryPending = false;
+      // The editor is still delivering this change.
+      setTimeout(() => this.runGeneration(input), 0);
+    }
+  }
+
+  private async runGeneration(input: GenerationInput): Promise<void> {
+    if (this.store.getState().isGenerating) {
+      return;
+    }
+    const parsed = this.getParsedScript();
+    const placement = getPlacement(parsed, input.range, input.mode);
     if (!placement) {
       this.openPanel();
       return;
     }
+    const { offset, target } = placement;
+    this.lastInput = {
+      ...input,
+      range: target ?? { from: offset, to: offset },
+    };
     this.store.setState({ isGenerating: true, result: null });
-    const result = await this.streamIntoEditor(placement);
+    const request = this.createRequest(input, placement);
+    const result = await this.streamIntoEditor(request, placement);
     this.store.setState({ isGenerating: false, result });
     this.options.onSettled();
   }
 
-  private createRequest({
-    offset,
-    target,
-  }: StreamPlacement): GenerationRequest {
-    const { mode, prompt } = this.store.getState();
+  private createRequest(
+    { mode, prompt }: GenerationInput,
+    { offset, target }: StreamPlacement,
+  ): GenerationRequest {
     const parsed = this.getParsedScript();
     return {
       id: createUuid(),
@@ -149,6 +194,7 @@ export class Assistant {
   }
 
   private async streamIntoEditor(
+    request: GenerationRequest,
     placement: StreamPlacement,
   ): Promise<GenerationResult | null> {
     const controller = new AbortController();
@@ -164,18 +210,17 @@ export class Assistant {
       stream.append(chunk);
     });
 
-    let isComplete = false;
+    let end: StreamEnd = 'stopped';
     try {
-      await this.options.streamText(this.createRequest(placement), {
+      end = await this.options.streamText(request, {
         signal: controller.signal,
         onText: chunk => buffer.addChunk(chunk),
       });
-      isComplete = !controller.signal.aborted;
     } catch (error) {
       this.reportError(error);
     }
     buffer.flush();
-    if (isComplete) {
+    if (end === 'complete') {
       stream.complete();
     } else {
       stream.stop();
@@ -188,7 +233,7 @@ export class Assistant {
     if (placement.target) {
       return { text, kind: outcome === 'replaced' ? 'replaced' : 'keptBoth' };
     }
-    return { text, kind: isComplete ? 'added' : 'stopped' };
+    return { text, kind: end === 'complete' ? 'added' : end };
   }
 
   private reportError(error: unknown): void {

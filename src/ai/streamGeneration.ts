@@ -1,17 +1,12 @@
 import { createParser } from 'eventsource-parser';
 import type { ApiClient } from '../api/client';
 import { ApiError, NetworkError } from '../api/errors';
-import type { GenerationRequest } from './types';
+import type { GenerationRequest, StreamEnd, StreamOptions } from './types';
 
 /** The server sends a heartbeat twice a second, so a silence this long is a dead connection. */
 const STALL_TIMEOUT_MS = 20_000;
 /** The status given to an `error` event, which arrives inside a 200 response. */
 const BAD_GATEWAY = 502;
-
-interface StreamOptions {
-  signal: AbortSignal;
-  onText(text: string): void;
-}
 
 function createRefusalError(xhr: XMLHttpRequest): ApiError {
   const isJson = xhr.getResponseHeader('Content-Type')?.includes('json');
@@ -28,12 +23,12 @@ function sendRequest(
   accessToken: string,
   request: GenerationRequest,
   { signal, onText }: StreamOptions,
-): Promise<void> {
+): Promise<StreamEnd> {
   const xhr = new XMLHttpRequest();
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
   let readLength = 0;
 
-  return new Promise<void>((resolve, reject) => {
+  return new Promise<StreamEnd>((resolve, reject) => {
     const parser = createParser({
       onEvent({ event, data }) {
         if (event === 'text') {
@@ -41,7 +36,7 @@ function sendRequest(
         } else if (event === 'error') {
           reject(new ApiError(BAD_GATEWAY, JSON.parse(data)));
         } else if (event === 'done') {
-          resolve();
+          resolve(JSON.parse(data).isTruncated ? 'truncated' : 'complete');
         }
       },
     });
@@ -64,10 +59,10 @@ function sendRequest(
     }
 
     if (signal.aborted) {
-      resolve();
+      resolve('stopped');
       return;
     }
-    signal.addEventListener('abort', () => resolve());
+    signal.addEventListener('abort', () => resolve('stopped'));
     xhr.open('POST', url);
     xhr.setRequestHeader('Authorization', `Bearer ${accessToken}`);
     xhr.setRequestHeader('Content-Type', 'application/json');
@@ -86,12 +81,12 @@ function sendRequest(
   });
 }
 
-/** Resolves when the text is complete or `signal` aborts. Rejects with `ApiError` or `NetworkError`. */
+/** Resolves when the text ends or `signal` aborts. Rejects with `ApiError` or `NetworkError`. */
 export function streamGeneration(
   api: ApiClient,
   request: GenerationRequest,
   options: StreamOptions,
-): Promise<void> {
+): Promise<StreamEnd> {
   const url = `${api.baseUrl}/ai/generate`;
   return api.authorize(accessToken =>
     sendRequest(url, accessToken, request, options),

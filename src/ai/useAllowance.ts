@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../account/hooks';
+import { getAiUsedToday } from '../account/usage';
 
 interface Allowance {
   /** What remains, such as "2 of 3 today · 30 credits". */
@@ -10,12 +11,13 @@ interface Allowance {
 /** For display only: the server enforces the allowance. */
 export function useAllowance(): Allowance {
   const { t } = useTranslation('ai');
-  const { tier, aiDailyLimit, aiUsedToday, welcomeCredits } = useProfile();
+  const profile = useProfile();
+  const { tier, aiDailyLimit, welcomeCredits } = profile;
 
   if (tier === 'pro') {
     return { summary: t('allowance.unlimited'), isExhausted: false };
   }
-  const remainingCount = aiDailyLimit - aiUsedToday;
+  const remainingCount = aiDailyLimit - getAiUsedToday(profile);
   return {
     summary: t('allowance.remaining', {
       remainingCount,

@@ -59,9 +59,10 @@ def poll_completion(completion: Completion, max_duration_seconds: float) -> Iter
         is_abandoned.set()
 
 
-def stream_text_events(completion: Completion, settings: AiSettings) -> Iterator[str]:
-    output = OutputFilter(settings.ai_max_output_chars)
-    for chunk in poll_completion(completion, settings.ai_max_duration_seconds):
+def stream_text_events(
+    completion: Completion, output: OutputFilter, max_duration_seconds: float
+) -> Iterator[str]:
+    for chunk in poll_completion(completion, max_duration_seconds):
         text = output.add_chunk(chunk)
         yield format_event("text", text) if text else HEARTBEAT
         if output.is_full:
@@ -77,8 +78,9 @@ def stream_events(
 ) -> Iterator[str]:
     """`finish` runs before the last event, so the allowance that the app then fetches is final."""
     yield PADDING
+    output = OutputFilter(settings.ai_max_output_chars)
     try:
-        yield from stream_text_events(completion, settings)
+        yield from stream_text_events(completion, output, settings.ai_max_duration_seconds)
     except LanguageModelError as error:
         logger.warning("Generation failed: %s", error)
         finish("failed")
@@ -88,4 +90,5 @@ def stream_events(
         raise
     else:
         finish("done")
-        yield format_event("done", {})
+        is_truncated = output.is_full or completion.finish_reason == "length"
+        yield format_event("done", {"isTruncated": is_truncated})

@@ -41,28 +41,13 @@ class Chunk(BaseModel):
     error: object = None
 
 
-def parse_stream(events: Iterator[ServerSentEvent]) -> Iterator[str]:
-    """Yield the text of an event stream. Only a finish_reason and then [DONE] mean success."""
-    has_finish_reason = False
-    for event in events:
-        if event.data == "[DONE]" and has_finish_reason:
-            return
-        chunk = Chunk.model_validate_json(event.data)
-        if chunk.error is not None:
-            raise LanguageModelError("model_failed", "The model reported an error mid-stream.")
-        for choice in chunk.choices:
-            has_finish_reason = has_finish_reason or choice.finish_reason is not None
-            if choice.delta.content:
-                yield choice.delta.content
-    raise LanguageModelError("model_failed", "The model's stream ended before [DONE].")
-
-
 class Completion:
     """One request, on its own connection. Closing it makes the model stop generating."""
 
     def __init__(self, client: httpx.Client, payload: dict[str, object]) -> None:
         self._client = client
         self._payload = payload
+        self.finish_reason: str | None = None
 
     def stream_text(self) -> Iterator[str]:
         try:
@@ -71,7 +56,7 @@ class Completion:
                     status = response.status_code
                     code: ErrorCode = "model_busy" if status in (429, 503) else "model_failed"
                     raise LanguageModelError(code, f"The model answered with status {status}.")
-                yield from parse_stream(EventSource(response).iter_sse())
+                yield from self._parse_events(EventSource(response).iter_sse())
         except httpx.TimeoutException:
             raise LanguageModelError("model_timeout", "The model sent nothing in time.") from None
         except (httpx.HTTPError, ValidationError) as error:
@@ -80,6 +65,20 @@ class Completion:
 
     def close(self) -> None:
         self._client.close()
+
+    def _parse_events(self, events: Iterator[ServerSentEvent]) -> Iterator[str]:
+        """Yield the text of an event stream. Only a finish_reason and then [DONE] mean success."""
+        for event in events:
+            if event.data == "[DONE]" and self.finish_reason is not None:
+                return
+            chunk = Chunk.model_validate_json(event.data)
+            if chunk.error is not None:
+                raise LanguageModelError("model_failed", "The model reported an error mid-stream.")
+            for choice in chunk.choices:
+                self.finish_reason = choice.finish_reason or self.finish_reason
+                if choice.delta.content:
+                    yield choice.delta.content
+        raise LanguageModelError("model_failed", "The model's stream ended before [DONE].")
 
 
 class LanguageModel:

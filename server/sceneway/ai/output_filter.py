@@ -1,12 +1,15 @@
-"""Removes what a model writes around a screenplay: reasoning blocks and code fences."""
+"""Removes what a model writes around a screenplay: reasoning blocks, code fences and tags."""
 
 import re
 
 REASONING_TAG = "think|thinking|reasoning"
+# Models often wrap their reply in the tags that delimit the prompt's text.
+PROMPT_TAG = "screenplay|passage|characters"
 MARKUP = re.compile(
     rf"""
       <({REASONING_TAG})> .*? (?: </\1> | \Z )   # a reasoning block, which may still be open
     | </(?:{REASONING_TAG})>                     # an end tag whose block the chat template opened
+    | </?(?:{PROMPT_TAG})>
     | (?: `{{3,}} | ~{{3,}} ) (?: [a-z]* [ \t]* \n )?   # a code fence and its language
     """,
     re.VERBOSE | re.DOTALL | re.IGNORECASE,

@@ -10,8 +10,10 @@ from werkzeug import Request, Response
 from werkzeug.serving import make_server
 
 from dev.ai import format_chunk
+from tests.ai.requests import build_generation_request, read_events
 
 END = [format_chunk(None, "stop"), b"data: [DONE]\n\n"]
+DONE_EVENT = ("done", {"isTruncated": False})
 
 
 class ModelServer:
@@ -56,24 +58,24 @@ def settings(settings, model):
 
 
 @pytest.fixture
-def get_events(create_profile, generate, read_events):
+def get_events(create_profile, generate):
     return lambda **fields: read_events(generate(create_profile(), **fields))
 
 
 def test_text_is_streamed_in_order(model, get_events):
     model.body = [format_chunk("வா."), format_chunk("\nGo."), *END]
-    assert get_events() == [("text", "வா."), ("text", "\nGo."), ("done", {})]
+    assert get_events() == [("text", "வா."), ("text", "\nGo."), DONE_EVENT]
 
 
 def test_chunks_without_content_are_skipped(model, get_events):
     model.body = [format_chunk(None), b'data: {"choices": []}\n\n', format_chunk("Go."), *END]
-    assert get_events() == [("text", "Go."), ("done", {})]
+    assert get_events() == [("text", "Go."), DONE_EVENT]
 
 
 def test_unicode_line_separator_does_not_end_an_event(model, get_events):
     chunk = {"choices": [{"delta": {"content": "a\u2028b"}}]}
     model.body = [f"data: {json.dumps(chunk, ensure_ascii=False)}\n\n".encode(), *END]
-    assert get_events() == [("text", "a\u2028b"), ("done", {})]
+    assert get_events() == [("text", "a\u2028b"), DONE_EVENT]
 
 
 def test_model_receives_the_script_and_the_request(model, get_events):
@@ -124,14 +126,19 @@ def test_duration_is_bounded(model, settings, get_events):
     assert get_events()[-1][1]["code"] == "model_timeout"
 
 
-def test_output_at_the_length_bound_is_a_success(model, get_events):
+def test_output_at_the_length_bound_is_truncated(model, get_events):
     model.body = model.repeat_forever(format_chunk("Rain."))
-    assert get_events() == [("text", "Rain.")] * 8 + [("done", {})]
+    assert get_events() == [("text", "Rain.")] * 8 + [("done", {"isTruncated": True})]
 
 
-def test_cancelling_disconnects_from_the_model(model, create_profile, create_client, create_body):
+def test_output_at_the_token_limit_is_truncated(model, get_events):
+    model.body = [format_chunk("Rain fa", "length"), b"data: [DONE]\n\n"]
+    assert get_events() == [("text", "Rain fa"), ("done", {"isTruncated": True})]
+
+
+def test_cancelling_disconnects_from_the_model(model, create_profile, create_client):
     model.body = model.repeat_forever(format_chunk("<think>"))
-    response = create_client(create_profile()).post("/ai/generate", json=create_body())
+    response = create_client(create_profile()).post("/ai/generate", json=build_generation_request())
     events = response.iter_encoded()
     while not hasattr(model, "payload"):
         next(events)

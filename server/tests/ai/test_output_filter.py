@@ -20,6 +20,7 @@ def filter_chunks(chunks, max_chars=1000):
         ("```INT. MILL - DAY```", "INT. MILL - DAY"),
         ("<think>Plan:\n```\nx</think>\n\nRain.", "Rain."),
         ("Rain.<think>never closed", "Rain."),
+        ("<passage>\nGo.\n</passage>", "Go."),
         ("> THE END <", "> THE END <"),
         ("~La la\nShe types `ls`", "~La la\nShe types `ls`"),
     ],

@@ -52,6 +52,7 @@ export const ai = {
   results: {
     added: 'Added to your script',
     stopped: 'Stopped. The text so far is kept.',
+    truncated: 'Added, up to the length limit',
     replaced: 'Rewritten',
     keptBoth: 'Kept both your text and the rewrite',
   },
