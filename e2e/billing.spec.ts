@@ -39,6 +39,24 @@ test('buying the monthly plan grants Pro', async ({ device, page }) => {
   await expect(page.getByText('Monthly plan')).toBeVisible();
 });
 
+test('a cancellation in the store shows on return to the app', async ({
+  device,
+  page,
+}) => {
+  await subscribe(device);
+  await expect(page.getByText(/^Renews on/)).toBeVisible();
+  await device.setAppState('background');
+  await page.route('**/billing/subscription', async route => {
+    const { subscription } = await (await route.fetch()).json();
+    const canceled = { ...subscription, status: 'canceled' };
+    await route.fulfill({ json: { subscription: canceled } });
+  });
+
+  await device.setAppState('active');
+
+  await expect(page.getByText(/^Ends on/)).toBeVisible();
+});
+
 test('restoring a purchase grants Pro', async ({ device, page }) => {
   await addStorePurchase(device);
 

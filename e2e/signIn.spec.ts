@@ -1,5 +1,6 @@
 import {
   createUnregisteredAccount,
+  expireMagicLinks,
   fillField,
   getDeepLink,
   listMailedLinks,
@@ -108,6 +109,35 @@ test.describe('magic link', () => {
     await openDeepLink(device, deepLink);
 
     await expect(page.getByRole('alert')).toContainText('already used');
+  });
+
+  test('that has expired shows an inline error', async ({ device, page }) => {
+    const { email } = await createAccount();
+    await requestLink(device, email);
+    const deepLink = await getDeepLink(device, email);
+    await expireMagicLinks(email);
+
+    await openDeepLink(device, deepLink);
+
+    await expect(page.getByRole('alert')).toContainText('has expired');
+  });
+
+  test('opened during a server outage can be retried', async ({
+    device,
+    page,
+  }) => {
+    const { email } = await createAccount();
+    await requestLink(device, email);
+    await page.route(
+      '**/auth/magic/verify',
+      route => route.fulfill({ status: 503 }),
+      { times: 1 },
+    );
+    await openDeepLink(device, await getDeepLink(device, email));
+
+    await device.tapButton('Try again');
+
+    await expect(page.getByRole('heading', LIBRARY_HEADING)).toBeVisible();
   });
 
   test('opened offline can be retried', async ({ device, page }) => {

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { serverDirectory } from '../dev/stack/paths';
 import { findPython } from '../dev/stack/python';
 import { type Stack, startStack } from '../dev/stack/startStack';
+import { runSql } from './support/database';
 import { shareScript, syncInTurn } from './sync/scenarios';
 
 const SYNC_TABLES = [
@@ -24,10 +25,6 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => stack.stop());
 
-function runSql(input: string): void {
-  execFileSync('psql', ['--set=ON_ERROR_STOP=1', stack.databaseUrl], { input });
-}
-
 /** Returns a function that puts the sync tables back as they are now. */
 function backUpDatabase(): () => void {
   const tableOptions = SYNC_TABLES.map(table => `--table=${table}`);
@@ -36,11 +33,15 @@ function backUpDatabase(): () => void {
     ...tableOptions,
     stack.databaseUrl,
   ]);
-  return () => runSql(`TRUNCATE ${SYNC_TABLES.join()} CASCADE;\n${dump}`);
+  return () =>
+    runSql(stack, `TRUNCATE ${SYNC_TABLES.join()} CASCADE;\n${dump}`);
 }
 
 function purgeDeletedScripts(): void {
-  runSql("UPDATE scripts SET deleted_at = deleted_at - interval '31 days'");
+  runSql(
+    stack,
+    "UPDATE scripts SET deleted_at = deleted_at - interval '31 days'",
+  );
   execFileSync(findPython(), ['-c', PURGE_PROGRAM], {
     cwd: serverDirectory,
     env: { ...process.env, DATABASE_URL: stack.databaseUrl },

@@ -44,6 +44,14 @@ export async function listMailedLinks(email: string): Promise<string[]> {
   return messages.map(message => message.link);
 }
 
+export async function expireMagicLinks(email: string): Promise<void> {
+  const response = await fetch(
+    `${getApiUrl()}/dev/magic-links/expire?to=${encodeURIComponent(email)}`,
+    { method: 'POST' },
+  );
+  expect(response.status).toBe(204);
+}
+
 /** Opens the latest mailed link in a browser and returns the deep link that its page offers. */
 export async function getDeepLink(
   device: Device,

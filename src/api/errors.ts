@@ -34,6 +34,14 @@ export function isUnauthorized(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 401;
 }
 
+/** Whether the same request may succeed later. */
+export function isTemporary(error: unknown): boolean {
+  return (
+    error instanceof NetworkError ||
+    (error instanceof ApiError && error.status >= 500)
+  );
+}
+
 export function getErrorCode(error: unknown): string | null {
   return error instanceof ApiError ? error.code : null;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useDescribeError } from '../../account/errorMessages';
 import { useAccount } from '../../account/hooks';
-import { NetworkError } from '../../api/errors';
+import { isTemporary } from '../../api/errors';
 import { Button, Notice } from '../../components/ui';
 
 /** Says why the last sign-in link did not work. */
@@ -21,7 +21,7 @@ export function MagicLinkFailure(): ReactElement | null {
       tone="error"
       message={describeError(magicLink.error)}
       action={
-        magicLink.error instanceof NetworkError && (
+        isTemporary(magicLink.error) && (
           <Button
             label={t('tryAgain')}
             variant="secondary"

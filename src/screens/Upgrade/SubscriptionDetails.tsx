@@ -1,10 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDescribeError } from '../../account/errorMessages';
 import { useProfile } from '../../account/hooks';
+import { usePurchases } from '../../billing/BillingProvider';
 import { MANAGEMENT_URLS } from '../../billing/plans';
 import { useSubscription } from '../../billing/queries';
 import { useShowToast } from '../../components/toast';
@@ -15,7 +16,8 @@ import { usePlatform } from '../../platform';
 
 export function SubscriptionDetails(): ReactElement {
   const { t } = useTranslation(['billing', 'common']);
-  const { links } = usePlatform();
+  const { links, appState } = usePlatform();
+  const purchases = usePurchases();
   const { proUntil } = useProfile();
   const { formatDate } = useDateFormatters();
   const showToast = useShowToast();
@@ -23,6 +25,18 @@ export function SubscriptionDetails(): ReactElement {
   const isOnline = useIsOnline();
   const { data: subscription, error, isLoading, refetch } = useSubscription();
   const date = proUntil ? formatDate(proUntil) : '';
+
+  // The writer may be back from cancelling in the store, which the server learns from a receipt.
+  useEffect(
+    () =>
+      appState.subscribe(async state => {
+        if (state === 'active') {
+          await purchases.restorePurchases({ isInteractive: false });
+          await refetch();
+        }
+      }),
+    [appState, purchases, refetch],
+  );
 
   function openStore(url: string): void {
     links
