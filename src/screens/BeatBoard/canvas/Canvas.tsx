@@ -109,6 +109,5 @@ export function Canvas(): ReactElement {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
-  // It has no size, so it scales about the origin of the board's coordinates.
-  board: { position: 'absolute', top: 0, left: 0, width: 0, height: 0 },
+  board: { position: 'absolute', inset: 0, transformOrigin: 'top left' },
 });

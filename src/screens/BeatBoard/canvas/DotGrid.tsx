@@ -38,7 +38,7 @@ export const DotGrid = memo(function DotGridView({
 
   return (
     <Animated.View aria-hidden style={[styles.grid, gridStyle]}>
-      <Svg width={width} height={height} style={styles.picture}>
+      <Svg width={width} height={height}>
         <Defs>
           <Pattern
             id="dots"
@@ -66,9 +66,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     left: 0,
-    width: 0,
-    height: 0,
+    transformOrigin: 'top left',
     pointerEvents: 'none',
   },
-  picture: { position: 'absolute' },
 });

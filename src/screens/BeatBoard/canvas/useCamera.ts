@@ -144,5 +144,5 @@ export function useCamera(board: Board): Camera {
       },
       showBeatAtOrigin: beat => animateTo(createDefaultViewport(beat)),
     };
-  }, [board, bottomInset, publishViewport, scale, store, x, y]);
+  }, [board, bottomInset, scale, store, x, y]);
 }
