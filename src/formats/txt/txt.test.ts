@@ -36,6 +36,18 @@ test('prints no marks, notes or outline', async () => {
   expect(await exportText(text, 'txt')).toBe('BANG\n');
 });
 
+test('starts no row of Chinese with a full stop', async () => {
+  const text = `${'雨'.repeat(30)}。`;
+
+  expect(await exportText(text, 'txt')).toBe(`${text}\n`);
+});
+
+test('counts a column for each Tamil vowel sign beside its letter', async () => {
+  const rows = (await exportText('மாலா '.repeat(13), 'txt')).split('\n');
+
+  expect(rows).toEqual(['மாலா '.repeat(12).trim(), 'மாலா', '']);
+});
+
 test('wraps Chinese at two columns a character', async () => {
   expect(await exportText('雨'.repeat(40), 'txt')).toBe(
     `${'雨'.repeat(30)}\n${'雨'.repeat(10)}\n`,
