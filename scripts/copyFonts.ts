@@ -1,13 +1,22 @@
 /**
- * Rebuilds assets/fonts/ from its source packages. Requires npm, tar and
- * Debian's fonts-noto-core. Run with `npx tsx scripts/copyFonts.ts`.
+ * Rebuilds assets/fonts/ from its source packages. Requires npm, tar, and
+ * Debian's fonts-noto-core and fonttools. Run with `npx tsx scripts/copyFonts.ts`.
  */
 import { execFileSync } from 'node:child_process';
-import { copyFileSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import {
+  copyFileSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { SCRIPT_FONT_FAMILIES } from '../src/pagination/fonts/fontFamilies';
+import {
+  COURIER,
+  SCRIPT_FONT_FAMILIES,
+} from '../src/pagination/fonts/fontFamilies';
 
 interface NpmFont {
   family: string;
@@ -93,6 +102,24 @@ function copyDebianFonts(): void {
   );
 }
 
+/** Every PDF embeds Courier, and its hints took half of a short export's time. */
+function removeHints(fileName: string): void {
+  const filePath = path.join(fontDirectory, fileName);
+  execFileSync('pyftsubset', [
+    filePath,
+    `--output-file=${filePath}`,
+    '--no-hinting',
+    '--notdef-outline',
+    '--glyphs=*',
+    '--unicodes=*',
+    '--layout-features=*',
+    '--name-IDs=*',
+  ]);
+}
+
 mkdirSync(licenceDirectory, { recursive: true });
 copyDebianFonts();
 NPM_FONTS.forEach(copyNpmFont);
+readdirSync(fontDirectory)
+  .filter(fileName => fileName.startsWith(COURIER.name))
+  .forEach(removeHints);

@@ -11,6 +11,7 @@ declare module 'pdfkit' {
     autoFirstPage: boolean;
     font: null;
     pdfVersion: '1.5';
+    objectStreams: boolean;
     displayTitle: boolean;
     info: Record<string, string>;
   }
@@ -22,8 +23,7 @@ declare module 'pdfkit' {
       addItem(title: string, options: { top: number; fit: boolean }): void;
     };
     addPage(): this;
-    /** A string holds one byte in each character. */
-    addContent(operators: string): this;
+    addContent(operators: Uint8Array): this;
     ref(data?: Record<string, unknown>): PDFReference;
     end(): void;
   }

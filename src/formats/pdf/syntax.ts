@@ -1,10 +1,15 @@
 /** PDF syntax. A "byte string" holds one byte in each character. */
 
-/** Returns a 16-bit value as two bytes of a literal string, big-endian. */
+const ESCAPED_BYTE = /[\\()\r]/;
+
+/** Returns a 16-bit value as two bytes, big-endian. */
 export function encodeUint16(value: number): string {
-  return String.fromCharCode(Math.floor(value / 256), value % 256)
-    .replace(/[\\()]/g, '\\$&')
-    .replace(/\r/g, '\\r');
+  return String.fromCharCode(Math.floor(value / 256), value % 256);
+}
+
+/** Reports whether a literal string must escape any byte of `bytes`. */
+export function needsEscape(bytes: string): boolean {
+  return ESCAPED_BYTE.test(bytes);
 }
 
 export function formatHexUint16(value: number): string {
@@ -18,8 +23,12 @@ export function formatHexUtf16(text: string): string {
     .join('');
 }
 
+export function roundNumber(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
 export function formatNumber(value: number): string {
-  return String(Math.round(value * 100) / 100);
+  return String(roundNumber(value));
 }
 
 /** pdfkit writes a `String` object as text, and a primitive as a name. */

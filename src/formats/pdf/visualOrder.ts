@@ -9,6 +9,9 @@ export interface DirectedRun extends TextRun {
   isRightToLeft?: boolean;
 }
 
+// The algorithm would set the last dot of `(V.O.)` at the other end, `(.V.O)`.
+const LATIN_ABBREVIATION_END = /([A-Za-z])\.(?=\))/g;
+
 function mirrorBrackets(text: string, bidi: Bidi): string {
   return Array.from(
     text,
@@ -25,7 +28,10 @@ export function getVisualRuns(
   if (line.direction === 'ltr' && !hasRightToLeftLetter(text)) {
     return line.runs;
   }
-  const embedding = bidi.getEmbeddingLevels(text, line.direction);
+  const embedding = bidi.getEmbeddingLevels(
+    text.replace(LATIN_ABBREVIATION_END, '$1$1'),
+    line.direction,
+  );
   const { levels } = embedding;
   const runsByStart = new Map<number, DirectedRun>();
   let start = 0;

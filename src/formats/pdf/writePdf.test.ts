@@ -98,6 +98,20 @@ describe('writing systems', () => {
     expect(leftToRight.map(word => word.text).join('')).toBe('!וישכע,12רדח');
   });
 
+  it('keeps a Latin extension whole beside a Hebrew name', async () => {
+    const words = extractWords(await createPdf('@דנה (V.O.)\nכן'));
+
+    expect(words.map(word => word.text)).toContain('(V.O.)');
+  });
+
+  it('gives back more distinct characters than one byte can number', async () => {
+    const text = String.fromCodePoint(
+      ...Array.from({ length: 600 }, (_value, index) => 0x4e00 + index),
+    );
+
+    expect(extractText(await createPdf(text)).replace(/\s/g, '')).toBe(text);
+  });
+
   it('keeps characters of PDF syntax as text', async () => {
     const text = 'a) Tj (b \\ <c> /F1 % ET';
 
