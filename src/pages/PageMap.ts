@@ -1,4 +1,5 @@
-import { findPageIndex, type PageSummary } from './pageSummary';
+import { findIndexByOffset } from '../pagination/findIndexByOffset';
+import type { PageSummary } from './pageSummary';
 
 export interface PageBreak {
   offset: number;
@@ -21,12 +22,12 @@ export class PageMap {
 
   /** Starts at 1, also for an empty script. */
   getPageNumber(offset: number): number {
-    return findPageIndex(this.pages, offset) + 1;
+    return findIndexByOffset(this.pages, offset) + 1;
   }
 
   /** Returns the length in pages of the elements that start before `offset`. */
   getPagePosition(offset: number): number {
-    const index = findPageIndex(this.pages, offset);
+    const index = findIndexByOffset(this.pages, offset);
     const page: PageSummary | undefined = this.pages[index];
     if (!page) {
       return 0;

@@ -1,5 +1,5 @@
-import { type FountainDocument, getLineSpans } from '../fountain';
 import type { PlacedBlock } from '../pagination/block';
+import type { SourceLocator } from './SourceLocator';
 
 export interface PageAnchor {
   /** Counted from the start of the page. */
@@ -19,27 +19,8 @@ export interface PageSummary {
   filledFraction: number;
 }
 
-/** Returns the source offset of a line's printed character `textIndex`. */
-function findSourceOffset(
-  document: FountainDocument,
-  lineOffset: number,
-  textIndex: number,
-): number {
-  const line = document.getLineAt(lineOffset);
-  let remainingCount = textIndex;
-  for (const { kind, from, to } of getLineSpans(line)) {
-    if (kind === 'text') {
-      if (remainingCount < to - from) {
-        return from + remainingCount;
-      }
-      remainingCount -= to - from;
-    }
-  }
-  return line.to;
-}
-
 function findPageOffset(
-  document: FountainDocument,
+  locator: SourceLocator,
   { block }: PlacedBlock,
 ): number {
   if (!block.isRemainder) {
@@ -49,17 +30,15 @@ function findPageOffset(
   const flows = block.flows.filter(flow => flow.rows.length > 0);
   const { paragraph, start } = flows[0].rows[0];
   const lineOffset = paragraph.sourceOffset ?? block.sourceOffset;
-  return start === 0
-    ? lineOffset
-    : findSourceOffset(document, lineOffset, start);
+  return start === 0 ? lineOffset : locator.findSourceOffset(lineOffset, start);
 }
 
 export function summarizePage(
-  document: FountainDocument,
+  locator: SourceLocator,
   blocks: readonly PlacedBlock[],
   bodyHeight: number,
 ): PageSummary {
-  const offset = findPageOffset(document, blocks[0]);
+  const offset = findPageOffset(locator, blocks[0]);
   return {
     offset,
     previousSpeaker: blocks[0].block.previousSpeaker,
@@ -70,22 +49,4 @@ export function summarizePage(
     })),
     filledFraction: blocks[blocks.length - 1].bottom / bodyHeight,
   };
-}
-
-/** Returns the index of the last page that starts at or before `offset`, or 0. */
-export function findPageIndex(
-  pages: readonly PageSummary[],
-  offset: number,
-): number {
-  let low = 0;
-  let high = pages.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (pages[middle].offset <= offset) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
 }

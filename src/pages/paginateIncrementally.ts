@@ -1,13 +1,15 @@
 import type { ChangeDesc, Text } from '@codemirror/state';
 
 import type { FountainDocument } from '../fountain';
+import { findIndexByOffset } from '../pagination/findIndexByOffset';
 import type { FontLibrary } from '../pagination/fonts/FontLibrary';
 import { PAPERS } from '../pagination/geometry';
 import { paginate } from '../pagination/paginate';
 import { TaskSlicer } from '../pagination/task';
 import type { PaperSize } from '../pagination/types';
-import { findPageIndex, type PageSummary, summarizePage } from './pageSummary';
+import { type PageSummary, summarizePage } from './pageSummary';
 import { parseInSlices } from './parseInSlices';
+import { SourceLocator } from './SourceLocator';
 
 export interface PaginationContext {
   paperSize: PaperSize;
@@ -38,6 +40,7 @@ async function summarizePages(
   matchPage?: PageMatcher,
 ): Promise<PageSummary[]> {
   const pages: PageSummary[] = [];
+  const locator = new SourceLocator(document);
   let reusedPages: readonly PageSummary[] | null = null;
   await paginate({
     document,
@@ -52,11 +55,7 @@ async function summarizePages(
       if (reusedPages) {
         return;
       }
-      const page = summarizePage(
-        document,
-        blocks,
-        PAPERS[paperSize].bodyHeight,
-      );
+      const page = summarizePage(locator, blocks, PAPERS[paperSize].bodyHeight);
       reusedPages = matchPage?.(page) ?? null;
       if (!reusedPages) {
         pages.push(page);
@@ -95,7 +94,7 @@ export async function updatePagination(
   const shift = changes.newLength - changes.length;
 
   let resumeIndex = Math.max(
-    findPageIndex(previous.pages, changeStart) - AFFECTED_PAGE_COUNT,
+    findIndexByOffset(previous.pages, changeStart) - AFFECTED_PAGE_COUNT,
     0,
   );
   while (resumeIndex > 0 && !previous.pages[resumeIndex].isResumable) {
@@ -106,7 +105,7 @@ export async function updatePagination(
     if (page.offset <= changeEnd || !page.isResumable) {
       return null;
     }
-    const index = findPageIndex(previous.pages, page.offset - shift);
+    const index = findIndexByOffset(previous.pages, page.offset - shift);
     const match: PageSummary | undefined = previous.pages[index];
     return match?.isResumable &&
       match.offset + shift === page.offset &&

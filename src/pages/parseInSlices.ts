@@ -11,9 +11,15 @@ export async function parseInSlices(
   slicer: TaskSlicer,
 ): Promise<FountainDocument> {
   let document = FountainDocument.parse(Text.empty);
+  let previousFrom = 0;
   while (document.text.length < text.length) {
     const from = document.text.length;
-    const { to } = text.lineAt(Math.min(from + STEP_LENGTH, text.length));
+    // A step inside a long comment parses it again from its start. Steps then
+    // grow by as much, which keeps the total linear.
+    const { firstLine } = document.reparsedLines;
+    const stepLength = STEP_LENGTH + previousFrom - text.line(firstLine).from;
+    const { to } = text.lineAt(Math.min(from + stepLength, text.length));
+    previousFrom = from;
     const changes = ChangeSet.of({ from, insert: text.slice(from, to) }, from);
     document = document.update(changes, text.slice(0, to));
     if (slicer.isSliceOver()) {

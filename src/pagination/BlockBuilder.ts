@@ -42,11 +42,15 @@ function getFormat({ type, dualColumn }: ScriptElement): ParagraphFormat {
   }
 }
 
-function createParagraphs(element: ScriptElement): Paragraph[] {
-  const format = getFormat(element);
-  return element.lines.map(line =>
-    createParagraph(format, line.runs, line.from),
-  );
+function createParagraphs(elements: readonly ScriptElement[]): Paragraph[] {
+  const paragraphs = [];
+  for (const element of elements) {
+    const format = getFormat(element);
+    for (const { runs, from } of element.lines) {
+      paragraphs.push(createParagraph(format, runs, from));
+    }
+  }
+  return paragraphs;
 }
 
 /** Groups a cue with its speech, and the two speeches of dual dialogue. */
@@ -68,14 +72,20 @@ function groupElements(elements: readonly ScriptElement[]): ScriptElement[][] {
 
 /** Each split copies a block's rows, so text with no blank line is divided first. */
 function divideLongBlock(block: Block): Block[] {
-  const [flow] = block.flows;
-  if (block.flows.length !== 1 || flow.rows.length <= MAX_BLOCK_ROW_COUNT) {
+  const rowCount = block.flows.reduce(
+    (count, flow) => Math.max(count, flow.rows.length),
+    0,
+  );
+  if (rowCount <= MAX_BLOCK_ROW_COUNT) {
     return [block];
   }
   const parts = [];
-  for (let start = 0; start < flow.rows.length; start += MAX_BLOCK_ROW_COUNT) {
-    const rows = flow.rows.slice(start, start + MAX_BLOCK_ROW_COUNT);
-    const part = { ...block, flows: [{ ...flow, rows }] };
+  for (let start = 0; start < rowCount; start += MAX_BLOCK_ROW_COUNT) {
+    const flows = block.flows.map(flow => ({
+      ...flow,
+      rows: flow.rows.slice(start, start + MAX_BLOCK_ROW_COUNT),
+    }));
+    const part = { ...block, flows };
     parts.push(
       start > 0 ? { ...part, spaceBefore: 0, isRemainder: true } : part,
     );
@@ -93,11 +103,13 @@ export class BlockBuilder {
   ) {}
 
   buildBlocks(elements: readonly ScriptElement[]): Block[] {
-    return groupElements(elements).flatMap(group => {
+    const blocks: Block[] = [];
+    for (const group of groupElements(elements)) {
       const block = this.buildBlock(group);
       this.previousKind = block.kind;
-      return divideLongBlock(block);
-    });
+      blocks.push(...divideLongBlock(block));
+    }
+    return blocks;
   }
 
   private buildBlock(group: readonly ScriptElement[]): Block {
@@ -119,7 +131,7 @@ export class BlockBuilder {
       return block;
     }
 
-    block.flows = [{ rows: this.wrapAll(group.flatMap(createParagraphs)) }];
+    block.flows = [{ rows: this.wrapAll(createParagraphs(group)) }];
     if (element.type === 'sceneHeading') {
       block.kind = 'sceneHeading';
       block.spaceBefore = 2 * LINE_HEIGHT;
@@ -138,13 +150,13 @@ export class BlockBuilder {
       this.previousSpeaker = null;
       return ['left', 'right'].map(side =>
         this.buildSpeech(
-          group
-            .filter(element => element.dualColumn === side)
-            .flatMap(createParagraphs),
+          createParagraphs(
+            group.filter(element => element.dualColumn === side),
+          ),
         ),
       );
     }
-    const paragraphs = group.flatMap(createParagraphs);
+    const paragraphs = createParagraphs(group);
     const speaker = getSpeaker(paragraphs[0]);
     if (speaker !== null && speaker === this.previousSpeaker) {
       paragraphs[0] = appendContinuedMark(paragraphs[0]);
@@ -158,8 +170,12 @@ export class BlockBuilder {
   }
 
   private wrapAll(paragraphs: readonly Paragraph[]): Flow['rows'] {
-    return paragraphs.flatMap(paragraph =>
-      wrapParagraph(paragraph, this.fonts),
-    );
+    const rows = [];
+    for (const paragraph of paragraphs) {
+      for (const row of wrapParagraph(paragraph, this.fonts)) {
+        rows.push(row);
+      }
+    }
+    return rows;
   }
 }

@@ -88,6 +88,27 @@ it.each(['.', '।', '؟', '。'])(
   },
 );
 
+it.each(['Mr.', 'DR.', 'J.', 'U.S.'])(
+  'does not split action after the abbreviation %s',
+  async abbreviation => {
+    const [firstPage] = await layOutWithRowsLeft(
+      4,
+      `${'word '.repeat(14)}${abbreviation} ${'next '.repeat(60)}`,
+    );
+
+    expect(firstPage).toEqual([]);
+  },
+);
+
+it('prints every line of dual dialogue that fills many pages', async () => {
+  const pages = await layOutTexts(
+    `ANU\n${'no\n'.repeat(2100)}\nRAVI ^\n${'yes\n'.repeat(4100)}`,
+  );
+
+  expect(pages.flat().filter(text => text === 'no')).toHaveLength(2100);
+  expect(pages.flat().filter(text => text === 'yes')).toHaveLength(4100);
+});
+
 it('moves a scene heading with the element after it', async () => {
   expect(await layOutWithRowsLeft(2, 'INT. MILL\n\nDust.')).toEqual([
     [],

@@ -39,7 +39,9 @@ export class PageComposer {
         bookmarks.push({ title: firstRow.paragraph.text, y });
         if (this.includeSceneNumbers) {
           const label = block.sceneNumber ?? String(this.sceneCount);
-          lines.push(...this.createSceneNumbers(label, y, firstRow.height));
+          lines.push(
+            ...this.createSceneNumbers(label, positionRows([firstRow], y)[0]),
+          );
         }
       }
       for (const flow of block.flows) {
@@ -54,17 +56,15 @@ export class PageComposer {
     return { ...label, x: PAGE_NUMBER_RIGHT - label.width };
   }
 
-  private createSceneNumbers(
-    text: string,
-    y: number,
-    height: number,
-  ): PageLine[] {
+  /** A number moves outwards where it would touch `heading`. */
+  private createSceneNumbers(text: string, heading: PageLine): PageLine[] {
+    const { y, height } = heading;
     const label = { ...this.createLabel('sceneNumber', text, y), height };
-    // A long number moves left, to stay clear of the heading.
     const maxLeft = ACTION_COLUMN.left - CHARACTER_WIDTH - label.width;
+    const minLeft = heading.x + heading.width + 2 * CHARACTER_WIDTH;
     return [
       { ...label, x: Math.min(LEFT_SCENE_NUMBER_LEFT, maxLeft) },
-      { ...label, x: RIGHT_SCENE_NUMBER_LEFT },
+      { ...label, x: Math.max(RIGHT_SCENE_NUMBER_LEFT, minLeft) },
     ];
   }
 

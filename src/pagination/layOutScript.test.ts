@@ -47,6 +47,27 @@ describe('elements', () => {
     expect(line.x + line.width).toBe(535);
   });
 
+  it.each([
+    ['OK, אני באה עכשיו!', 'rtl'],
+    ['INT. מטבח - לילה', 'rtl'],
+    ['The sign reads שלום.', 'ltr'],
+  ])(
+    'sets %s in the direction of most of its letters',
+    async (text, direction) => {
+      expect((await layOut(text)).pages[0].lines[0].direction).toBe(direction);
+    },
+  );
+
+  it.each(['.מטבח - לילה', `INT. ${'A'.repeat(56)}`])(
+    'keeps the right scene number clear of the heading %s',
+    async source => {
+      const { pages } = await layOut(source, { includeSceneNumbers: true });
+      const [, rightNumber, heading] = pages[0].lines;
+
+      expect(rightNumber.x).toBeGreaterThan(heading.x + heading.width);
+    },
+  );
+
   it('numbers scenes in both margins, keeping a typed number', async () => {
     const pages = await layOutTexts('INT. A #7B#\n\nINT. B', {
       includeSceneNumbers: true,

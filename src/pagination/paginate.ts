@@ -7,9 +7,9 @@ import { PageBreaker } from './PageBreaker';
 import { collectNonCourierText, readPrintedElements } from './printedElements';
 import type { TaskSlicer } from './task';
 import type { PaperSize } from './types';
+import { MAX_WORD_LENGTH } from './wrapParagraph';
 
 const MIN_CHUNK_LINE_COUNT = 16;
-const MAX_WORD_LENGTH = 40;
 
 export type ResumePoint = Pick<Block, 'sourceOffset' | 'previousSpeaker'>;
 

@@ -1,5 +1,7 @@
-import { getRunsText, PLAIN_STYLE, type TextRun } from '../fountain';
+import { PLAIN_STYLE, type TextRun } from '../fountain';
 import { getBaseDirection } from './direction';
+import { findIndexByOffset } from './findIndexByOffset';
+import { isCourierText } from './fonts/fontFamilies';
 import type { Column } from './geometry';
 import type { LineKind, PageLine, TextDirection } from './types';
 
@@ -10,11 +12,18 @@ export interface ParagraphFormat {
   frame: Column;
 }
 
+interface ParagraphRun extends TextRun {
+  /** Where the run starts in the paragraph's text. */
+  offset: number;
+}
+
 /** One source line, before wrapping. */
 export interface Paragraph {
   format: ParagraphFormat;
-  runs: readonly TextRun[];
+  runs: readonly ParagraphRun[];
   text: string;
+  /** Such text is wrapped by its length, without measuring. */
+  isCourier: boolean;
   direction: TextDirection;
   sourceOffset: number | null;
 }
@@ -33,9 +42,22 @@ export function createParagraph(
   runs: readonly TextRun[],
   sourceOffset: number | null = null,
 ): Paragraph {
-  const text = getRunsText(runs);
-  const direction = getBaseDirection(text);
-  return { format, runs, text, direction, sourceOffset };
+  let text = '';
+  const paragraphRuns = runs.map(run => {
+    const { bold, italic, underline } = run;
+    const offset = text.length;
+    text += run.text;
+    return { text: run.text, bold, italic, underline, offset };
+  });
+  const isCourier = isCourierText(text);
+  return {
+    format,
+    runs: paragraphRuns,
+    text,
+    isCourier,
+    direction: isCourier ? 'ltr' : getBaseDirection(text),
+    sourceOffset,
+  };
 }
 
 export function createPlainRun(text: string): TextRun {
@@ -55,21 +77,19 @@ export function countFittingRows(
   return index < 0 ? rows.length : index;
 }
 
-function sliceRuns(
-  runs: readonly TextRun[],
-  start: number,
-  end: number,
-): TextRun[] {
-  const slices = [];
-  let runStart = 0;
-  for (const { text, bold, italic, underline } of runs) {
-    if (runStart < end && runStart + text.length > start) {
-      const slice = text.slice(Math.max(start - runStart, 0), end - runStart);
-      slices.push({ text: slice, bold, italic, underline });
-    }
-    runStart += text.length;
+function getRowRuns({ paragraph, start, end }: Row): readonly TextRun[] {
+  const { runs } = paragraph;
+  if (end - start === paragraph.text.length) {
+    return runs;
   }
-  return slices;
+  return runs
+    .slice(findIndexByOffset(runs, start), findIndexByOffset(runs, end - 1) + 1)
+    .map(({ text, bold, italic, underline, offset }) => ({
+      text: text.slice(Math.max(start - offset, 0), end - offset),
+      bold,
+      italic,
+      underline,
+    }));
 }
 
 function getRowLeft({ paragraph, start, width }: Row): number {
@@ -88,7 +108,7 @@ function getRowLeft({ paragraph, start, width }: Row): number {
 }
 
 function positionRow(row: Row, y: number): PageLine {
-  const { format, runs, direction, sourceOffset } = row.paragraph;
+  const { format, direction, sourceOffset } = row.paragraph;
   return {
     kind: format.kind,
     x: getRowLeft(row),
@@ -96,7 +116,7 @@ function positionRow(row: Row, y: number): PageLine {
     width: row.width,
     height: row.height,
     direction,
-    runs: sliceRuns(runs, row.start, row.end),
+    runs: getRowRuns(row),
     sourceOffset,
   };
 }

@@ -1,8 +1,13 @@
 import type { Block, Flow } from './block';
 import type { FontLibrary } from './fonts/FontLibrary';
-import { countFittingRows, type Row, sumRowHeights } from './paragraph';
+import {
+  countFittingRows,
+  type Paragraph,
+  type Row,
+  sumRowHeights,
+} from './paragraph';
 import { createContinuedCue, createMoreMark } from './speechMarks';
-import { skipSpaces, wrapParagraph } from './wrapParagraph';
+import { MAX_ROW_LENGTH, skipSpaces, wrapParagraph } from './wrapParagraph';
 
 export interface Split<Part> {
   head: Part;
@@ -16,6 +21,11 @@ const MIN_ROWS_PER_SIDE = 2;
  */
 const MAX_REWRAPPED_ROWS = 100;
 const SENTENCE_END = /[.!?…।॥؟۔]["'”’)\]]*(?= |$)|[。！？][」』”）]*/g;
+/** A title before a name, an initial, or a dotted abbreviation such as `U.S.`. */
+const ABBREVIATION =
+  /(?:^|[ (."“])(?:Mrs?|MRS?|Ms|MS|Dr|DR|Prof|Sgt|Capt|Lt|St|vs|[A-HJ-Z])\.$/;
+/** The top margin has room for this many rows below the page number. */
+const MAX_HEADER_ROW_COUNT = 2;
 
 function isSpeechPrefix({ paragraph }: Row): boolean {
   const { kind } = paragraph.format;
@@ -28,10 +38,14 @@ function findSplitOffset(rows: readonly Row[], index: number): number | null {
   if (rows[index + 1].paragraph.format.kind !== paragraph.format.kind) {
     return end;
   }
-  const match = Array.from(
-    paragraph.text.slice(start, end).matchAll(SENTENCE_END),
-  ).pop();
-  return match ? start + match.index + match[0].length : null;
+  const text = paragraph.text.slice(start, end);
+  const length = Array.from(
+    text.matchAll(SENTENCE_END),
+    match => match.index + match[0].length,
+  )
+    .filter(sentenceEnd => !ABBREVIATION.test(text.slice(0, sentenceEnd)))
+    .pop();
+  return length === undefined ? null : start + length;
 }
 
 function splitRowsAt(
@@ -97,6 +111,15 @@ function splitRowsAtLine({ rows }: Flow, maxHeight: number): Split<Row[]> {
   return { head: rows.slice(0, count), tail: rows.slice(count) };
 }
 
+function createHeader(cue: Paragraph, fonts: FontLibrary): Row[] {
+  const paragraph = createContinuedCue(cue);
+  const end = Math.min(
+    paragraph.text.length,
+    MAX_HEADER_ROW_COUNT * MAX_ROW_LENGTH,
+  );
+  return wrapParagraph(paragraph, fonts, 0, end).slice(0, MAX_HEADER_ROW_COUNT);
+}
+
 function addSpeechMarks(
   flow: Flow,
   { head, tail }: Split<Row[]>,
@@ -107,8 +130,7 @@ function addSpeechMarks(
     return { head: { ...flow, rows: head }, tail: { rows: tail } };
   }
   const footer = wrapParagraph(createMoreMark(cue), fonts);
-  // The top margin has room for two lines below the page number.
-  const header = wrapParagraph(createContinuedCue(cue), fonts).slice(0, 2);
+  const header = flow.header ?? createHeader(cue, fonts);
   return {
     head: { ...flow, rows: head, footer },
     tail: { cue, rows: tail, header },

@@ -135,10 +135,14 @@ function positionTitleRows(
     ];
   }
   const rows = centeredRows.concat(bottomRows);
+  const maxRowCount = bodyHeight / LINE_HEIGHT;
   const pages = [];
-  while (rows.length > 0) {
-    const pageRows = rows.splice(0, countFittingRows(rows, bodyHeight));
-    pages.push(positionRows(pageRows, TOP_MARGIN));
+  let start = 0;
+  while (start < rows.length) {
+    const nextRows = rows.slice(start, start + maxRowCount);
+    const rowCount = countFittingRows(nextRows, bodyHeight);
+    pages.push(positionRows(nextRows.slice(0, rowCount), TOP_MARGIN));
+    start += rowCount;
   }
   return pages;
 }

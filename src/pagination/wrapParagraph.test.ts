@@ -47,3 +47,25 @@ it('keeps a leading Thai vowel with its consonant', async () => {
   expect(lines.length).toBeGreaterThan(2);
   expect(lines.filter(line => /[เไ]$/.test(line))).toEqual([]);
 });
+
+it.each(['--', '-5'])('keeps %s together at the end of a line', async word => {
+  const line = 'a'.repeat(60);
+
+  expect(await wrapAction(`${line} ${word} c`)).toEqual([line, `${word} c`]);
+});
+
+it('keeps the height of an English line with a rupee sign', async () => {
+  const [line] = (await layOut('It costs ₹500.')).pages[0].lines;
+
+  expect(line.height).toBe(12);
+});
+
+it('keeps each style of a line that wraps many times', async () => {
+  const { lines } = (await layOut('*one* two '.repeat(60))).pages[0];
+  const italicTexts = lines
+    .flatMap(line => line.runs)
+    .filter(run => run.italic)
+    .map(run => run.text);
+
+  expect(italicTexts).toEqual(Array(60).fill('one'));
+});

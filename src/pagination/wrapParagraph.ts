@@ -1,33 +1,44 @@
 import { LineBreaker } from 'linebreak';
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 
-import { isCourierText } from './fonts/fontFamilies';
 import type { FontLibrary } from './fonts/FontLibrary';
 import { CHARACTER_WIDTH, LINE_HEIGHT } from './geometry';
 import type { Paragraph, Row } from './paragraph';
 
 /** More code units than any line can hold. */
-const MAX_ROW_LENGTH = 256;
+export const MAX_ROW_LENGTH = 256;
+/** Longer text with no break in it is shaped only once it is cut into rows. */
+export const MAX_WORD_LENGTH = 40;
 // Thai vowels that are written before their consonant, and after it.
 const THAI_LEADING_VOWEL = /[\u0e40-\u0e44]$/;
 const THAI_FOLLOWING_VOWEL = /^[\u0e30\u0e32\u0e33\u0e45\u0e46]/;
+
+/** The first hyphen of `--` and the sign of `-5` keep to what follows them. */
+function isBreakingHyphen(text: string, index: number): boolean {
+  return (
+    text[index] === '-' &&
+    text[index + 1] !== '-' &&
+    (text[index - 1] !== ' ' || text[index + 1] === ' ')
+  );
+}
 
 /** Final Draft's rule: break at a space or after a hyphen, which may overhang. */
 function findCourierBreak(
   text: string,
   start: number,
+  end: number,
   maxWidth: number,
 ): number {
   const limit = start + Math.floor(maxWidth / CHARACTER_WIDTH);
-  if (limit >= text.length) {
-    return text.length;
+  if (limit >= end) {
+    return end;
   }
   for (let index = limit; index > start; index--) {
-    if (text[index] === '-') {
-      return index + 1;
-    }
     if (text[index] === ' ') {
       return index;
+    }
+    if (isBreakingHyphen(text, index)) {
+      return index + 1;
     }
   }
   return limit;
@@ -56,21 +67,34 @@ function findBreakInsideWord(
   return word.length;
 }
 
+/** Shaping is slow, so the clusters of a long word first show whether it can fit. */
+function measureWord(
+  word: string,
+  maxWidth: number,
+  fonts: FontLibrary,
+): number {
+  const isTooWide =
+    word.length > MAX_WORD_LENGTH &&
+    findBreakInsideWord(word, maxWidth, fonts) < word.length;
+  return isTooWide ? Infinity : fonts.measureText(word).width;
+}
+
 /** Breaks by Unicode's line breaking algorithm and by measured widths. */
 function findMeasuredBreak(
   text: string,
   start: number,
+  end: number,
   maxWidth: number,
   fonts: FontLibrary,
 ): number {
-  const candidate = text.slice(start, start + MAX_ROW_LENGTH);
+  const candidate = text.slice(start, Math.min(start + MAX_ROW_LENGTH, end));
   const breaker = new LineBreaker(candidate);
   let length = 0;
   let width = 0;
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
     const piece = candidate.slice(length, next.position);
     const word = piece.trimEnd();
-    width += fonts.measureText(word).width;
+    width += measureWord(word, maxWidth, fonts);
     if (width > maxWidth) {
       return start + (length || findBreakInsideWord(word, maxWidth, fonts));
     }
@@ -106,22 +130,21 @@ export function wrapParagraph(
   start: number = 0,
   end: number = paragraph.text.length,
 ): Row[] {
-  const text = paragraph.text.slice(0, end);
+  const { text, isCourier } = paragraph;
   const { column } = paragraph.format;
-  const isCourier = isCourierText(paragraph.text);
   const rows: Row[] = [];
   let rowStart = start;
   do {
     const maxWidth = column.width + (rowStart === 0 ? column.outdent : 0);
     const breakIndex = isCourier
-      ? findCourierBreak(text, rowStart, maxWidth)
-      : findMeasuredBreak(text, rowStart, maxWidth, fonts);
+      ? findCourierBreak(text, rowStart, end, maxWidth)
+      : findMeasuredBreak(text, rowStart, end, maxWidth, fonts);
     const rowEnd = trimRangeEnd(text, rowStart, breakIndex);
     const { width, height } = isCourier
       ? { width: (rowEnd - rowStart) * CHARACTER_WIDTH, height: LINE_HEIGHT }
       : fonts.measureText(text.slice(rowStart, rowEnd));
     rows.push({ paragraph, start: rowStart, end: rowEnd, width, height });
     rowStart = skipSpaces(text, breakIndex);
-  } while (rowStart < text.length);
+  } while (rowStart < end);
   return rows;
 }

@@ -19,7 +19,10 @@ export interface TextSize {
   height: number;
 }
 
-const MAX_CACHED_WORDS = 50_000;
+/** In code units, because a word's glyphs grow with its length: about 50,000 words. */
+const MAX_CACHED_LENGTH = 400_000;
+// Normalization is quadratic in a run of marks, so it is applied to short pieces.
+const TEXT_PIECE = /[^ ]{1,256}/gu;
 const INVISIBLE_CHARACTER = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 const JOINER = /[\u200c\u200d]/;
 // All North Indian scripts use Devanagari's dandas.
@@ -32,6 +35,7 @@ export class FontLibrary {
   /** Null marks a character that no bundled font has. */
   private readonly familyByCharacter = new Map<string, FontFamily | null>();
   private readonly segmentsByWord = new Map<string, TextSegment[]>();
+  private cachedLength = 0;
 
   constructor(private readonly readAsset: AssetReader) {}
 
@@ -62,7 +66,10 @@ export class FontLibrary {
    */
   async loadFontsForText(text: string): Promise<string[]> {
     const missingCharacters = [];
-    for (const character of new Set(text + text.normalize('NFC'))) {
+    const composedText = text.replace(TEXT_PIECE, piece =>
+      piece.normalize('NFC'),
+    );
+    for (const character of new Set(text + composedText)) {
       if (!this.familyByCharacter.has(character)) {
         this.familyByCharacter.set(character, await this.findFamily(character));
       }
@@ -99,9 +106,11 @@ export class FontLibrary {
       segments = this.splitByFamily(word.normalize('NFC')).map(
         ({ text, family }) => this.createSegment(text, family),
       );
-      if (this.segmentsByWord.size >= MAX_CACHED_WORDS) {
+      if (this.cachedLength >= MAX_CACHED_LENGTH) {
         this.segmentsByWord.clear();
+        this.cachedLength = 0;
       }
+      this.cachedLength += word.length;
       this.segmentsByWord.set(word, segments);
     }
     return segments;

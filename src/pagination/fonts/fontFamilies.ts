@@ -58,13 +58,19 @@ function defineScriptFamily(
 }
 
 export const BENGALI = defineScriptFamily('Bengali', /[\u0980-\u09ff]/);
+const DEVANAGARI = defineScriptFamily(
+  'Devanagari',
+  /[\u0900-\u097f\ua8e0-\ua8ff]/,
+);
+/** A price in English text must not make its line taller. */
+const RUPEE_SIGN: FontFamily = { ...DEVANAGARI, lineHeight: LINE_HEIGHT };
 
 export const SCRIPT_FONT_FAMILIES: readonly ScriptFontFamily[] = [
   defineScriptFamily(
     'Arabic',
     /[\u0600-\u06ff\u0750-\u077f\u08a0-\u08ff\ufb50-\ufdff\ufe70-\ufefc]/,
   ),
-  defineScriptFamily('Devanagari', /[\u0900-\u097f\u20b9\ua8e0-\ua8ff]/),
+  DEVANAGARI,
   BENGALI,
   defineScriptFamily('Gurmukhi', /[\u0a00-\u0a7f]/),
   defineScriptFamily('Gujarati', /[\u0a80-\u0aff]/),
@@ -99,6 +105,9 @@ export function getCandidateFamilies(character: string): FontFamily[] {
   );
   if (scriptFamily) {
     return [scriptFamily];
+  }
+  if (character === '₹') {
+    return [RUPEE_SIGN];
   }
   if (HANGUL.test(character)) {
     return [KOREAN];
