@@ -1,7 +1,7 @@
 import { DELIMITER_LENGTH } from './comments';
 import { createPlainRuns } from './formatRuns';
 import { getLineRuns } from './inline';
-import { getLineLayout, type LineLayout } from './lineLayout';
+import { getLineLayout, isDualCue } from './lineLayout';
 import type {
   CommentRange,
   ElementType,
@@ -29,6 +29,17 @@ function readDelimited(
   openingLength: number,
 ): string {
   return line.text.slice(range.from + openingLength, range.to - 1).trim();
+}
+
+/** Sets a heading's scene number or a section's depth. */
+function addNumbers(element: ScriptElement, line: FountainLine): void {
+  const { prefix, suffix } = getLineLayout(line);
+  if (element.type === 'sceneHeading' && suffix) {
+    element.sceneNumber = readDelimited(line, suffix, 1);
+  }
+  if (element.type === 'section' && prefix) {
+    element.depth = prefix.to - prefix.from;
+  }
 }
 
 /** Groups consecutive lines into title page fields and elements. */
@@ -73,15 +84,14 @@ export class ScriptBuilder {
     if (layout.prefix) {
       titlePage.push({ key: readDelimited(line, layout.prefix, 0), lines: [] });
     }
-    const runs = getLineRuns(line, layout);
+    const runs = getLineRuns(line);
     if (runs.length > 0) {
       titlePage[titlePage.length - 1]?.lines.push({ from: line.from, runs });
     }
   }
 
   private addElementLine(line: FountainLine, type: ElementType): void {
-    const layout = getLineLayout(line);
-    const elementLine = { from: line.from, runs: getLineRuns(line, layout) };
+    const elementLine = { from: line.from, runs: getLineRuns(line) };
     const continuesLine = this.endsInComment;
     this.endsInComment =
       line.comments.length > 0 && line.comments.some(isUnclosed);
@@ -107,24 +117,21 @@ export class ScriptBuilder {
       blankLinesBefore: this.blankLineCount,
       isInSpeech: line.nextContext === 'speech',
     };
-    if (type === 'sceneHeading' && layout.suffix) {
-      element.sceneNumber = readDelimited(line, layout.suffix, 1);
-    }
-    if (type === 'section' && layout.prefix) {
-      element.depth = layout.prefix.to - layout.prefix.from;
+    if (type === 'sceneHeading' || type === 'section') {
+      addNumbers(element, line);
     }
     if (isPrintedElement(element)) {
       this.blankLineCount = 0;
-      this.trackSpeech(element, layout);
+      this.trackSpeech(element, line);
     }
     this.script.elements.push(element);
     this.currentElement = element;
   }
 
-  private trackSpeech(element: ScriptElement, layout: LineLayout): void {
+  private trackSpeech(element: ScriptElement, line: FountainLine): void {
     const { cue } = this;
     if (element.type === 'character') {
-      if (layout.suffix && cue && !cue.dualColumn) {
+      if (cue && !cue.dualColumn && isDualCue(line)) {
         this.markLeftColumn(cue);
         element.dualColumn = 'right';
       }

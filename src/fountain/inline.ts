@@ -1,5 +1,5 @@
 import { parseEmphasis, PLAIN_STYLE } from './emphasis';
-import { getLineLayout, type LineLayout } from './lineLayout';
+import { getLineLayout, hasOnlyContent } from './lineLayout';
 import type {
   FountainLine,
   LineSpan,
@@ -61,15 +61,26 @@ export function haveSameStyle(a: TextStyle, b: TextStyle): boolean {
   );
 }
 
+/** Reports whether `line` prints as it is typed: it has no mark, comment or tab. */
+export function isPlainLine(line: FountainLine): boolean {
+  return hasOnlyContent(line) && !INLINE_SYNTAX.test(line.text);
+}
+
 /** Returns the printed text of `line`: no marks, no comments, tabs as spaces. */
-export function getLineRuns(
-  line: FountainLine,
-  { content }: LineLayout = getLineLayout(line),
-): TextRun[] {
-  if (line.comments.length === 0 && !INLINE_SYNTAX.test(line.text)) {
-    const text = line.text.slice(content.from, content.to);
-    return text ? [{ text, bold: false, italic: false, underline: false }] : [];
+export function getLineRuns(line: FountainLine): TextRun[] {
+  if (line.comments.length > 0 || INLINE_SYNTAX.test(line.text)) {
+    return getStyledRuns(line);
   }
+  let { text } = line;
+  if (!hasOnlyContent(line)) {
+    const { content } = getLineLayout(line);
+    text = text.slice(content.from, content.to);
+  }
+  return text ? [{ text, bold: false, italic: false, underline: false }] : [];
+}
+
+function getStyledRuns(line: FountainLine): TextRun[] {
+  const { content } = getLineLayout(line);
   const runs: TextRun[] = [];
   for (const span of parseEmphasis(
     line.text,

@@ -81,3 +81,25 @@ export function getLineLayout(line: FountainLine): LineLayout {
       suffixStart < text.length ? { from: suffixStart, to: text.length } : null,
   };
 }
+
+/** Reports whether the layout's `content` is the whole line, without making one. */
+export function hasOnlyContent({
+  type,
+  text,
+  comments,
+}: FountainLine): boolean {
+  return (
+    comments.length === 0 &&
+    text.trim().length === text.length &&
+    getPrefixLength(type, text) === 0 &&
+    getSuffixLength(type, text) === 0
+  );
+}
+
+export function isDualCue(line: FountainLine): boolean {
+  return (
+    line.type === 'character' &&
+    !hasOnlyContent(line) &&
+    getLineLayout(line).suffix !== null
+  );
+}

@@ -22,11 +22,28 @@ export const INITIAL_LINE_STATE: LineState = {
   commentState: NO_COMMENTS,
 };
 
-/** Nearly half of a script's lines are empty, so they share one state. */
-const EMPTY_LINE_STATE: LineState = {
-  ...INITIAL_LINE_STATE,
-  nextContext: 'boundary',
-};
+function createPlainState(type: LineType, nextContext: LineContext): LineState {
+  return { type, nextContext, commentState: NO_COMMENTS };
+}
+
+/** Nearly all lines have one of these states, so they share the objects. */
+const EMPTY_LINE_STATE = createPlainState('blank', 'boundary');
+const ACTION_STATE = createPlainState('action', 'paragraph');
+const CUE_STATE = createPlainState('character', 'speech');
+const DIALOGUE_STATE = createPlainState('dialogue', 'speech');
+
+function getPlainState(type: LineType, context: LineContext): LineState {
+  switch (type) {
+    case 'action':
+      return ACTION_STATE;
+    case 'character':
+      return CUE_STATE;
+    case 'dialogue':
+      return DIALOGUE_STATE;
+    default:
+      return createPlainState(type, getNextContext(type, context));
+  }
+}
 
 export function createLineSource(lines: readonly string[]): LineSource {
   let lastBoneyardEndLine: number | undefined;
@@ -104,6 +121,9 @@ function scanLineText(
       : classifyLine(visibleText, previous.nextContext, () =>
           isBeforeText(source, number, visibleText, commentState),
         );
+  if (commentState === NO_COMMENTS) {
+    return getPlainState(type, previous.nextContext);
+  }
   const nextContext = getNextContext(type, previous.nextContext);
   return { type, nextContext, commentState };
 }
