@@ -96,3 +96,13 @@ test('canonically equivalent names are one character', () => {
     { count: 2 },
   ]);
 });
+
+test.each([
+  ['INT ', 'INT. '],
+  ['INT.', 'INT./EXT. '],
+  ['INT./', 'INT./EXT. '],
+  ['INT. BARN ', 'INT. BARN - DAY'],
+  ['INT. RICE MILL', 'INT. RICE MILL - NIGHT'],
+])('the heading %j can become %j', (typed, expected) => {
+  expect(complete(typed)).toContain(expected);
+});

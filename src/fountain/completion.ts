@@ -141,7 +141,26 @@ function completeLine(
 }
 
 function completeScenePrefix(query: Query): Completion[] {
-  return completeLine(query, 'scenePrefix', label => `${label} `);
+  // A keyboard that accepts `int` as a word adds a space to it.
+  const typedText = query.typedText.replace(/^(int|ext) $/i, '$1');
+  return completeLine(
+    { ...query, typedText },
+    'scenePrefix',
+    label => `${label} `,
+  );
+}
+
+/** After a space or a known location, spares the writer the keyboard's dash. */
+function offerTimesOfDay(query: Query, location: string): Completion[] {
+  const hasSpace = location.endsWith(' ');
+  const key = getComparisonKey(location);
+  const isKnown = query.index
+    .getTerms('location', query.line)
+    .some(term => term.key === key);
+  const dash = hasSpace ? '- ' : ' - ';
+  return hasSpace || isKnown
+    ? completeFragment(query, 'timeOfDay', '', label => dash + label)
+    : [];
 }
 
 function completeTransition(query: Query): Completion[] {
@@ -172,7 +191,10 @@ function completeSceneHeading(query: Query): Completion[] {
           label => `${space}${label} - `,
         );
   if (!separator) {
-    return prefix ? locations : [...completeScenePrefix(query), ...locations];
+    const prefixes = completeScenePrefix(query);
+    return prefix
+      ? [...locations, ...prefixes, ...offerTimesOfDay(query, location)]
+      : [...prefixes, ...locations, ...offerTimesOfDay(query, location)];
   }
   const time = typedText.slice(separator.index + separator[0].length);
   const timeSpace = separator[0].endsWith(' ') ? '' : ' ';

@@ -1,11 +1,22 @@
 export { parseCue, type Cue } from './cue';
 export { PLAIN_STYLE } from './emphasis';
 export { FountainDocument, type LineChange } from './FountainDocument';
-export { getLineRuns, getLineSpans, getPlainText, getRunsText } from './inline';
-export { getLineLayout, type LineLayout } from './lineLayout';
+export {
+  getLineRuns,
+  getLineSpans,
+  getPlainText,
+  getRunsText,
+  isPlainLine,
+} from './inline';
+export { getLineLayout, isDualCue, type LineLayout } from './lineLayout';
 export { getElementText, parseScript, readScript } from './script';
 export { isPrintedElement } from './ScriptBuilder';
-export { classifyLine, isUpperCase } from './syntax';
+export {
+  classifyLine,
+  CONTINUATION_LINE,
+  isUpperCase,
+  SCENE_PREFIX,
+} from './syntax';
 export type * from './types';
 export { getCompletions, type Completion } from './completion';
 export { CompletionIndex, type Term } from './CompletionIndex';
@@ -30,6 +41,7 @@ export {
   type OutlineSection,
 } from './outline';
 export { parseSceneHeading, type SceneHeading } from './sceneHeading';
+export { preserveLineTypes } from './preserveLineTypes';
 export { moveScene } from './moveScene';
 export { findNameOccurrences, renameCharacter } from './renameCharacter';
 export {

@@ -5,9 +5,9 @@ import { parseCue } from './cue';
 import { createPlainRuns, formatRuns } from './formatRuns';
 import type { FountainDocument } from './FountainDocument';
 import { getLineSpans, getPlainText } from './inline';
-import { getLineLayout } from './lineLayout';
+import { preserveLineTypes } from './preserveLineTypes';
 import { isUpperCase } from './syntax';
-import type { FountainLine, LineType, TextRange } from './types';
+import type { FountainLine, TextRange } from './types';
 import { findPhrase } from './words';
 
 export interface NameOccurrences {
@@ -16,12 +16,6 @@ export interface NameOccurrences {
   /** The name in any other text outside the title page. */
   mentions: TextRange[];
 }
-
-const FORCING_MARKS: Partial<Record<LineType, string>> = {
-  character: '@',
-  action: '!',
-  transition: '>',
-};
 
 const LOWER_CASE_START = /^\p{Ll}/u;
 
@@ -80,26 +74,6 @@ function formatForProse(name: string): string {
   return name.replace(/[\p{Script=Latin}\p{M}]+/gu, word => {
     return upperCaseLatin(word[0]) + word.slice(1).toLowerCase();
   });
-}
-
-/** Adds a forcing mark to each line whose type `changes` would alter. */
-function preserveLineTypes(
-  document: FountainDocument,
-  changes: ChangeSet,
-): ChangeSet {
-  const changed = document.update(changes, changes.apply(document.text));
-  const marks: { from: number; insert: string }[] = [];
-  changes.iterChangedRanges(offset => {
-    const line = document.getLineAt(offset);
-    const { from, type } = changed.getLine(line.number);
-    const insert = FORCING_MARKS[line.type];
-    const isMarked =
-      getLineLayout(line).prefix || marks[marks.length - 1]?.from === from;
-    if (insert && type !== line.type && !isMarked) {
-      marks.push({ from, insert });
-    }
-  });
-  return changes.compose(ChangeSet.of(marks, changes.newLength));
 }
 
 /** Writes `newName` in capitals in cues, and in each mention's own case. */

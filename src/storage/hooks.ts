@@ -28,6 +28,15 @@ export function useScript(scriptId: string): ScriptMetadata | undefined {
   return useCatalogValue(() => storage.getScript(scriptId));
 }
 
+/** Renders only when `field` changes; `useScript` renders after every save. */
+export function useScriptField<Field extends keyof ScriptMetadata>(
+  scriptId: string,
+  field: Field,
+): ScriptMetadata[Field] | undefined {
+  const storage = useStorage();
+  return useCatalogValue(() => storage.getScript(scriptId)?.[field]);
+}
+
 /** Includes deleted scripts. */
 export function useScripts(): readonly ScriptMetadata[] {
   const storage = useStorage();

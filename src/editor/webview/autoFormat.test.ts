@@ -8,7 +8,7 @@ describe('upper-casing', () => {
     ['only the typed letters', '@McKAY|\nHi.', ' jr', '@McKAY JR\nHi.'],
     ['no Cyrillic letter', '@|', 'жанна', '@жанна'],
     ['no note', 'INT. A |', '[[fix', 'INT. A [[fix]]'],
-    ['no sentence above other text', '|\nRain.', 'A man', 'A man\nRain.'],
+    ['no sentence above other text', '|\nRain.', 'A man', 'A man\n\nRain.'],
     ['no action', 'INT. A\n\nDust.|', ' Slowly.', 'INT. A\n\nDust. Slowly.'],
   ])('changes %s', (_, before, keys, expected) => {
     expect(new TestEditor(before).type(keys).text).toBe(expected);
@@ -52,5 +52,41 @@ describe('forcing marks', () => {
   test('the caret steps back over a mark to the previous line', () => {
     const editor = new TestEditor('Rain.\n\n@|NILA').moveCaret(7);
     expect(editor.markedText).toBe('Rain.\n|\n@NILA');
+  });
+});
+
+describe('typing on the blank line between two elements', () => {
+  test.each([
+    [
+      'keeps a speech below',
+      'Rain.\n|\nA\nHi.',
+      'Go.',
+      'Rain.\n\nGo.\n\nA\nHi.',
+    ],
+    [
+      'continues a speech above',
+      'A\nHi.\n|\nRain.',
+      'Go.',
+      'A\nHi.\nGo.\n\nRain.',
+    ],
+    [
+      'can start a scene',
+      'Rain.\n|\nDust.',
+      'int. a',
+      'Rain.\n\nINT. A\n\nDust.',
+    ],
+    [
+      'after Enter keeps a heading below',
+      'Rain.\n|\nINT. A',
+      '\nGo.',
+      'Rain.\n\nGo.\n\nINT. A',
+    ],
+  ])('%s', (_, before, keys, expected) => {
+    expect(new TestEditor(before).type(keys).text).toBe(expected);
+  });
+
+  test('is undone together with the added blank lines', () => {
+    const editor = new TestEditor('Rain.\n|\nDust.').type('Go.').undo();
+    expect(editor.text).toBe('Rain.\n\nDust.');
   });
 });

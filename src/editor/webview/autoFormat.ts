@@ -5,13 +5,22 @@ import {
   StateField,
   Transaction,
 } from '@codemirror/state';
-import { type FountainLine, getLineLayout } from '../../fountain';
+import {
+  CONTINUATION_LINE,
+  type FountainLine,
+  getLineLayout,
+} from '../../fountain';
 import { upperCaseLatin } from '../../text/letterCase';
 import type { TextRange } from '../protocol';
 import { caretLineField } from './caretElement';
 import { findRedundantCueMark } from './cueMark';
 import { getForcingMark } from './forcingMarks';
-import { getCaretLine, isBeforeText, isInsideComment } from './fountainState';
+import {
+  getCaretLine,
+  getContextBefore,
+  isBeforeText,
+  isInsideComment,
+} from './fountainState';
 
 /** Marks a follow-up edit, which joins the undo step that caused it. */
 export const autoFormatted = Annotation.define<true>();
@@ -100,9 +109,30 @@ function formatTypedText(state: EditorState, range: TextRange): ChangeSpec[] {
   return changes;
 }
 
+/** Keeps text typed on an empty line from joining the elements around it. */
+function formatLineBreaks(state: EditorState, range: TextRange): ChangeSpec[] {
+  const line = getCaretLine(state);
+  const fillsContinuationLine =
+    range.from === line.from &&
+    range.to > range.from &&
+    range.to === state.selection.main.head &&
+    state.sliceDoc(range.to, line.to) === CONTINUATION_LINE;
+  if (fillsContinuationLine) {
+    return [{ from: range.to, to: line.to }];
+  }
+  if (!state.field(caretLineField).wasSeparator || !isBeforeText(state, line)) {
+    return [];
+  }
+  const isAfterParagraph = getContextBefore(state, line) === 'paragraph';
+  return [
+    isAfterParagraph ? { from: line.from - 1, insert: '\n' } : [],
+    { from: line.to + 1, insert: '\n' },
+  ];
+}
+
 /**
- * Returns the follow-up that upper-cases typed letters and keeps forcing marks
- * minimal, or null. It must not be applied during a composition.
+ * Returns the follow-up that upper-cases typed letters, keeps elements apart
+ * and keeps forcing marks minimal, or null. It must not be applied during a composition.
  */
 export function autoFormat(state: EditorState): Transaction | null {
   const typedRange = state.field(typedRangeField);
@@ -112,6 +142,7 @@ export function autoFormat(state: EditorState): Transaction | null {
   }
   const changes = state.changes([
     typedRange ? formatTypedText(state, typedRange) : [],
+    typedRange ? formatLineBreaks(state, typedRange) : [],
     cueMark ?? [],
   ]);
   return state.update({

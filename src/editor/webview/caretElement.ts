@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '@codemirror/state';
 import type { SwitchableElement } from '../protocol';
-import { getCaretLine, getContextBefore } from './fountainState';
+import { getCaretLine, getContextBefore, isBeforeText } from './fountainState';
 
 /** What the text alone does not say about the caret's line. */
 export interface CaretLineState {
@@ -15,16 +15,23 @@ export interface CaretLineState {
   chosenElement: SwitchableElement | null;
   /** Whether the line was a cue when the caret arrived. */
   wasCue: boolean;
+  /** Whether the line was the blank one before an element when the caret arrived. */
+  wasSeparator: boolean;
   /** Reverts the latest run of type switches. Any other edit drops it. */
   reversal: { changes: ChangeSet; selection: EditorSelection } | null;
 }
 
 export const chooseElement =
-  StateEffect.define<Omit<CaretLineState, 'wasCue'>>();
+  StateEffect.define<Pick<CaretLineState, 'chosenElement' | 'reversal'>>();
 
 function describeArrival(state: EditorState): CaretLineState {
-  const wasCue = getCaretLine(state).type === 'character';
-  return { chosenElement: null, wasCue, reversal: null };
+  const line = getCaretLine(state);
+  return {
+    chosenElement: null,
+    wasCue: line.type === 'character',
+    wasSeparator: line.type === 'blank' && isBeforeText(state, line),
+    reversal: null,
+  };
 }
 
 function isOnSameLine({ startState, state, changes }: Transaction): boolean {
@@ -43,7 +50,7 @@ export const caretLineField = StateField.define<CaretLineState>({
     const { startState, state, effects, docChanged } = transaction;
     const choice = effects.find(effect => effect.is(chooseElement));
     if (choice) {
-      return { ...choice.value, wasCue: false };
+      return { ...choice.value, wasCue: false, wasSeparator: false };
     }
     const isHistoryStep =
       transaction.isUserEvent('undo') || transaction.isUserEvent('redo');

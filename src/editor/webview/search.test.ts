@@ -69,3 +69,12 @@ test('the matches after any edit equal those of a new search', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test.each([
+  ['Anu', 'INT. ANU\n\nANU\nHi.\n\nAnu runs.'],
+  ['மீனா', 'INT. மீனா\n\n@மீனா\nHi.\n\nமீனா runs.'],
+])('replacing a name with %s keeps every element', (name, expected) => {
+  const editor = new TestEditor('|INT. NILA\n\nNILA\nHi.\n\nNila runs.');
+  search(editor, 'nila').run(state => replaceAllMatches(state, name));
+  expect(editor.text).toBe(expected);
+});

@@ -1,5 +1,6 @@
 import { isolateHistory } from '@codemirror/commands';
 import {
+  type ChangeSet,
   type EditorState,
   StateEffect,
   StateField,
@@ -8,8 +9,11 @@ import {
   type TransactionSpec,
 } from '@codemirror/state';
 import { Decoration, type DecorationSet, EditorView } from '@codemirror/view';
+import { type LineType, preserveLineTypes } from '../../fountain';
+import { upperCaseLatin } from '../../text/letterCase';
 import type { SearchQuery, SearchStatus, TextRange } from '../protocol';
 import { createLineMatcher } from './findMatches';
+import { fountainField } from './fountainState';
 
 interface Search {
   matchLine: (line: string) => TextRange[];
@@ -18,6 +22,12 @@ interface Search {
 }
 
 export const setSearchQuery = StateEffect.define<SearchQuery | null>();
+
+const UPPER_CASE_TYPES: readonly LineType[] = [
+  'sceneHeading',
+  'character',
+  'transition',
+];
 
 const matchMark = Decoration.mark({ class: 'search-match' });
 const selectedMatchMark = Decoration.mark({ class: 'search-match selected' });
@@ -135,25 +145,49 @@ export function selectMatch(
   };
 }
 
+/** `Anu` in place of a cue would otherwise turn its speech into action. */
+function replaceRanges(
+  state: EditorState,
+  ranges: readonly TextRange[],
+  replacement: string,
+): ChangeSet {
+  const script = state.field(fountainField);
+  const upperCaseReplacement = upperCaseLatin(replacement);
+  const changes = ranges.map(({ from, to }) => {
+    const isInCapitals =
+      UPPER_CASE_TYPES.includes(script.getLineAt(from).type) &&
+      !/\p{Ll}/u.test(state.sliceDoc(from, to));
+    return {
+      from,
+      to,
+      insert: isInCapitals ? upperCaseReplacement : replacement,
+    };
+  });
+  return preserveLineTypes(script, state.changes(changes));
+}
+
 export function replaceMatch(
   state: EditorState,
-  insert: string,
+  replacement: string,
 ): TransactionSpec {
   if (getSearchStatus(state).matchIndex === -1) {
     return {};
   }
+  const match = state.selection.main;
+  const changes = replaceRanges(state, [match], replacement);
   return {
-    ...state.replaceSelection(insert),
+    changes,
+    selection: { anchor: changes.mapPos(match.to, 1) },
     annotations: isolateHistory.of('full'),
   };
 }
 
 export function replaceAllMatches(
   state: EditorState,
-  insert: string,
+  replacement: string,
 ): TransactionSpec {
   return {
-    changes: getMatches(state).map(match => ({ ...match, insert })),
+    changes: replaceRanges(state, getMatches(state), replacement),
     annotations: isolateHistory.of('full'),
   };
 }

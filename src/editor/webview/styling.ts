@@ -8,8 +8,9 @@ import {
 } from '@codemirror/view';
 import {
   type FountainLine,
-  getLineLayout,
   getLineSpans,
+  isDualCue,
+  isPlainLine,
   type LineSpan,
 } from '../../fountain';
 import { getCaretElement } from './caretElement';
@@ -27,15 +28,12 @@ function getSpanClass({ kind, bold, italic, underline }: LineSpan): string {
     .join(' ');
 }
 
-function isDualCue(line: FountainLine | null): boolean {
-  return line !== null && getLineLayout(line).suffix !== null;
-}
-
 function decorateViewport({ state, viewport }: EditorView): DecorationSet {
   const script = state.field(fountainField);
   const firstLine = script.getLineAt(viewport.from);
   const ranges: Range<Decoration>[] = [];
-  let isDual = isDualCue(findCue(state, firstLine));
+  const firstCue = findCue(state, firstLine);
+  let isDual = firstCue !== null && isDualCue(firstCue);
 
   function decorateLine(line: FountainLine): void {
     isDual =
@@ -48,7 +46,7 @@ function decorateViewport({ state, viewport }: EditorView): DecorationSet {
         attributes: { dir: 'auto' },
       }).range(line.from),
     );
-    for (const span of getLineSpans(line)) {
+    for (const span of isPlainLine(line) ? [] : getLineSpans(line)) {
       const spanClass = getSpanClass(span);
       if (spanClass !== '' && span.from < span.to) {
         ranges.push(

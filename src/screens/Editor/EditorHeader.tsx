@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Share from 'lucide-react-native/icons/share';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
 import { useEditorState } from '../../editor/EditorContext';
-import { useScript } from '../../storage/hooks';
+import { useScriptField } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
 import { ConflictNotice } from '../../sync/ConflictNotice';
 import { useTheme } from '../../theme';
@@ -19,15 +19,17 @@ interface Props {
   document: ScriptDocument;
 }
 
-// Memoized, because each save changes the metadata that holds `title`.
-const HeaderContent = memo(function HeaderContentView({
-  document,
-  title,
-}: Props & { title: string }): ReactElement {
+export function EditorHeader({ document }: Props): ReactElement | null {
   const { t } = useTranslation(['editor', 'common']);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { scriptId } = document;
+  const title = useScriptField(scriptId, 'title') ?? '';
+  const isShortWindow = useIsShortWindow();
+  const isHidden = useEditorState(state => state.isFocused && isShortWindow);
+  if (isHidden) {
+    return null;
+  }
 
   return (
     <View style={[styles.header, { borderColor: colors.divider }]}>
@@ -58,13 +60,6 @@ const HeaderContent = memo(function HeaderContentView({
       <ConflictNotice scriptId={scriptId} />
     </View>
   );
-});
-
-export function EditorHeader({ document }: Props): ReactElement | null {
-  const title = useScript(document.scriptId)?.title ?? '';
-  const isShortWindow = useIsShortWindow();
-  const isHidden = useEditorState(state => state.isFocused && isShortWindow);
-  return isHidden ? null : <HeaderContent document={document} title={title} />;
 }
 
 const styles = StyleSheet.create({

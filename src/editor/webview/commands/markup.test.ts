@@ -10,6 +10,18 @@ test.each([
   ['underline', 'a _b|_', 'a _b_|'],
   ['note', 'a |', 'a [[|]]'],
   ['boneyard', '|a\n\nb|', '/*|a\n\nb|*/'],
+  ['bold', 'go ho|me now', 'go **ho|me** now'],
+  ['bold', 'வா மீ|னா', 'வா **மீ|னா**'],
+  ['bold', 'go **ho|me now**', 'go ho|me now'],
+  ['bold', 'a |**b**| c', 'a |b| c'],
+  ['bold', 'a **|**', 'a |'],
+  ['italic', 'a **|**', 'a ***|***'],
+  ['bold', 'a **b |**', 'a **b** |'],
+  ['note', 'a [[b |]]', 'a [[b]] |'],
+  ['note', 'a [[b|c]]', 'a b|c'],
+  ['bold', '|INT. MILL #1#|', 'INT. **|MILL|** #1#'],
+  ['bold', '|CUT TO:|', '>**|CUT TO:|**'],
+  ['italic', '|@மீனா\n(low)|', '@*|மீனா*\n(*low|*)'],
 ] as const)('%s turns %j into %j', (markup, before, expected) => {
   const editor = new TestEditor(before);
   editor.run(state => toggleMarkup(state, markup));

@@ -1,6 +1,15 @@
 import { isolateHistory } from '@codemirror/commands';
-import type { EditorState, TransactionSpec } from '@codemirror/state';
+import { type EditorState, type TransactionSpec } from '@codemirror/state';
+import {
+  type FountainLine,
+  getLineLayout,
+  getLineSpans,
+  type LineSpan,
+  preserveLineTypes,
+  SCENE_PREFIX,
+} from '../../../fountain';
 import type { InlineMarkup, TextRange } from '../../protocol';
+import { fountainField, getCaretLine } from '../fountainState';
 
 const DELIMITERS: Record<InlineMarkup, readonly [string, string]> = {
   bold: ['**', '**'],
@@ -10,13 +19,40 @@ const DELIMITERS: Record<InlineMarkup, readonly [string, string]> = {
   boneyard: ['/*', '*/'],
 };
 
+const WORD = /[\p{L}\p{M}\p{N}\u200c\u200d'’]+/gu;
+
+/** Returns the part of `line` that markers can enclose without changing its type. */
+function getMarkableRange(line: FountainLine): TextRange {
+  const { content } = getLineLayout(line);
+  const text = line.text.slice(content.from, content.to);
+  const bracketLength = line.type === 'parenthetical' ? 1 : 0;
+  const prefixLength =
+    line.type === 'sceneHeading'
+      ? (SCENE_PREFIX.exec(text)?.[0].length ?? 0)
+      : 0;
+  return {
+    from: line.from + content.from + bracketLength + prefixLength,
+    to: line.from + content.to - bracketLength,
+  };
+}
+
 /** Emphasis stays within a line, and its markers must touch the text. */
 function splitIntoLines(state: EditorState, range: TextRange): TextRange[] {
-  const text = state.sliceDoc(range.from, range.to);
-  return [...text.matchAll(/\S(?:.*\S)?/g)].map(match => ({
-    from: range.from + match.index,
-    to: range.from + match.index + match[0].length,
-  }));
+  const ranges: TextRange[] = [];
+  state.field(fountainField).forEachLine(
+    line => {
+      const markable = getMarkableRange(line);
+      const start = Math.max(range.from, markable.from);
+      const text = state.sliceDoc(start, Math.min(range.to, markable.to));
+      const from = start + text.length - text.trimStart().length;
+      if (text.trim() !== '') {
+        ranges.push({ from, to: from + text.trim().length });
+      }
+    },
+    state.doc.lineAt(range.from).number,
+    state.doc.lineAt(range.to).number,
+  );
+  return ranges;
 }
 
 function isWrapped(
@@ -34,39 +70,97 @@ function isWrapped(
   );
 }
 
-function planMarkup(state: EditorState, markup: InlineMarkup): TransactionSpec {
+/** Returns the text between the markers of `markup` that `range` lies in or covers. */
+function findWrappedText(
+  state: EditorState,
+  range: TextRange,
+  markup: InlineMarkup,
+): TextRange | undefined {
   const [opening, closing] = DELIMITERS[markup];
-  const selection = state.selection.main;
-  const { from, to } = selection;
-  if (isWrapped(state, selection, markup)) {
-    return {
-      changes: [
-        { from: from - opening.length, to: from },
-        { from: to, to: to + closing.length },
-      ],
-    };
+  const getText = (span: LineSpan): TextRange =>
+    span.kind === markup
+      ? { from: span.from + opening.length, to: span.to - closing.length }
+      : span;
+  const enclosingTexts = getLineSpans(getCaretLine(state))
+    .filter(span =>
+      markup === 'note' || markup === 'boneyard'
+        ? span.kind === markup
+        : span[markup],
+    )
+    .map(getText)
+    .filter(({ from, to }) => from <= range.from && range.to <= to);
+  const innerText = {
+    from: range.from + opening.length,
+    to: range.to - closing.length,
+  };
+  return [range, innerText, ...enclosingTexts].find(
+    text => text.from <= text.to && isWrapped(state, text, markup),
+  );
+}
+
+/** A keyboard adds a space after a word, and a closing marker must precede it. */
+function stepOverClosing(
+  state: EditorState,
+  offset: number,
+  closing: string,
+): TransactionSpec | null {
+  const before = state.sliceDoc(state.doc.lineAt(offset).from, offset);
+  const text = before.trimEnd();
+  const end = offset + closing.length;
+  if (state.sliceDoc(offset, end) !== closing || !/[^*_[]$/.test(text)) {
+    return null;
   }
-  if (selection.empty) {
-    const isAtClosing = state.sliceDoc(to, to + closing.length) === closing;
-    const isAfterText = /[^\s*_]/.test(state.sliceDoc(from - 1, from));
-    return isAtClosing && from > 0 && isAfterText
-      ? { selection: { anchor: to + closing.length } }
-      : {
-          changes: { from, insert: opening + closing },
-          selection: { anchor: from + opening.length },
-        };
+  const spaces = before.slice(text.length);
+  const isOpeningOfNextWord = /^[\p{L}\p{N}]/u.test(
+    state.sliceDoc(end, end + 1),
+  );
+  if (spaces !== '' && isOpeningOfNextWord) {
+    return null;
   }
-  const ranges =
-    markup === 'boneyard' ? [selection] : splitIntoLines(state, selection);
+  return {
+    changes: [
+      { from: offset - spaces.length, to: offset },
+      { from: end, insert: spaces },
+    ],
+    selection: { anchor: end },
+  };
+}
+
+function findWordAround(
+  state: EditorState,
+  offset: number,
+): TextRange | undefined {
+  const line = state.doc.lineAt(offset);
+  return [...line.text.matchAll(WORD)]
+    .map(({ 0: word, index }) => ({
+      from: line.from + index,
+      to: line.from + index + word.length,
+    }))
+    .find(({ from, to }) => from < offset && offset < to);
+}
+
+function wrapRanges(
+  state: EditorState,
+  ranges: readonly TextRange[],
+  markup: InlineMarkup,
+): TransactionSpec {
   if (ranges.length === 0) {
     return {};
   }
-  const changes = state.changes(
+  const [opening, closing] = DELIMITERS[markup];
+  const markers = state.changes(
     ranges.flatMap(range => [
       { from: range.from, insert: opening },
       { from: range.to, insert: closing },
     ]),
   );
+  const changes =
+    markup === 'note' || markup === 'boneyard'
+      ? markers
+      : preserveLineTypes(state.field(fountainField), markers);
+  if (state.selection.main.empty) {
+    return { changes };
+  }
   return {
     changes,
     selection: {
@@ -76,9 +170,37 @@ function planMarkup(state: EditorState, markup: InlineMarkup): TransactionSpec {
   };
 }
 
+function planMarkup(state: EditorState, markup: InlineMarkup): TransactionSpec {
+  const [opening, closing] = DELIMITERS[markup];
+  const selection = state.selection.main;
+  const { from, empty } = selection;
+  const step = empty && stepOverClosing(state, from, closing);
+  if (step) {
+    return step;
+  }
+  const wrapped = findWrappedText(state, selection, markup);
+  if (wrapped) {
+    return {
+      changes: [
+        { from: wrapped.from - opening.length, to: wrapped.from },
+        { from: wrapped.to, to: wrapped.to + closing.length },
+      ],
+    };
+  }
+  const range = empty ? findWordAround(state, from) : selection;
+  if (!range || (empty && markup === 'note')) {
+    return {
+      changes: { from, insert: opening + closing },
+      selection: { anchor: from + opening.length },
+    };
+  }
+  const ranges = markup === 'boneyard' ? [range] : splitIntoLines(state, range);
+  return wrapRanges(state, ranges, markup);
+}
+
 /**
- * Wraps or unwraps the selection. At a caret, opens an empty pair of markers,
- * or steps over the closing one.
+ * Wraps or unwraps the selection, or the word around the caret. Between words,
+ * opens an empty pair of markers, or steps over the closing one.
  */
 export function toggleMarkup(
   state: EditorState,

@@ -27,6 +27,8 @@ describe('setElement', () => {
     ['dialogue', 'NILA\nHi.\n\nBye.|', 'NILA\nHi.\nBye.|'],
     ['dialogue', 'Rain.\n\nBye.|', 'Rain.\n\n@|\nBye.'],
     ['dialogue', 'Rain.\n\n|', 'Rain.\n\n@|'],
+    ['dialogue', 'A\nHi.\n\n@NILA|', 'A\nHi.\n\n@NILA\n|'],
+    ['parenthetical', '@NILA|', '@NILA\n(|)'],
     ['centered', 'The end|', '>The end|<'],
     ['lyric', 'NILA\nLa la|', 'NILA\n~La la|'],
     ['section', 'Act one|', '# Act one|'],

@@ -175,6 +175,31 @@ function convertCaretLine(
   };
 }
 
+/** Dialogue or Parenthetical on a cue that was just typed starts its speech. */
+function startSpeech(
+  state: EditorState,
+  element: SwitchableElement,
+): TransactionSpec | null {
+  const line = getCaretLine(state);
+  const isWaitingCue =
+    line.type === 'character' &&
+    stripMarks(line).text !== '' &&
+    !isBeforeText(state, line);
+  if (
+    !isWaitingCue ||
+    (element !== 'dialogue' && element !== 'parenthetical')
+  ) {
+    return null;
+  }
+  const [opening, closing] = element === 'dialogue' ? ['', ''] : ['(', ')'];
+  return {
+    changes: { from: line.to, insert: `\n${opening}${closing}` },
+    selection: { anchor: line.to + 1 + opening.length },
+    annotations: isolateHistory.of('full'),
+    scrollIntoView: true,
+  };
+}
+
 /**
  * Gives the caret's line the type `element`, as one undo step. Each switch in a
  * run starts from the original line, which restores its case and blank lines.
@@ -184,6 +209,10 @@ export function setElement(
   element: SwitchableElement,
 ): TransactionSpec {
   const { reversal } = state.field(caretLineField);
+  const speechStart = reversal === null && startSpeech(state, element);
+  if (speechStart) {
+    return speechStart;
+  }
   const revert = state.update({ ...reversal, filter: false });
   const original = revert.state;
   const { spec, effects } = convertCaretLine(original, element);

@@ -1,7 +1,13 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 import { type FountainLine, getLineLayout } from '../../../fountain';
-import { fountainField, getCaretLine, isBeforeText } from '../fountainState';
+import { getBlockInsertion } from '../../../fountain/blockInsertion';
+import { caretLineField } from '../caretElement';
+import {
+  fountainField,
+  getCaretLine,
+  getContextBefore,
+} from '../fountainState';
 
 const asOneStep = {
   annotations: isolateHistory.of('full'),
@@ -38,7 +44,17 @@ function toggleSuffix(line: FountainLine, suffix: string): TransactionSpec {
 
 /** Returns null when the caret is outside a speech. */
 export function toggleDualDialogue(state: EditorState): TransactionSpec | null {
-  const cue = findCue(state, getCaretLine(state));
+  const line = getCaretLine(state);
+  // After a typed name and Enter, the name is action until its dialogue exists.
+  const isAfterName =
+    line.type === 'blank' &&
+    state.field(caretLineField).chosenElement === 'dialogue' &&
+    getContextBefore(state, line) === 'paragraph';
+  if (isAfterName) {
+    const name = state.field(fountainField).getLine(line.number - 1);
+    return toggleSuffix({ ...name, type: 'character' }, '^');
+  }
+  const cue = findCue(state, line);
   return cue && toggleSuffix(cue, '^');
 }
 
@@ -60,12 +76,14 @@ export function toggleSceneNumber(state: EditorState): TransactionSpec | null {
 }
 
 export function insertPageBreak(state: EditorState): TransactionSpec {
-  const line = getCaretLine(state);
-  const pageBreak = line.type === 'blank' ? '===\n\n' : '\n\n===\n\n';
-  const separator = isBeforeText(state, line) ? '\n' : '';
+  const { offset, prefix, suffix } = getBlockInsertion(
+    state.field(fountainField),
+    getCaretLine(state).to,
+  );
+  const pageBreak = `${prefix}===\n\n`;
   return {
     ...asOneStep,
-    changes: { from: line.to, insert: pageBreak + separator },
-    selection: { anchor: line.to + pageBreak.length },
+    changes: { from: offset, insert: pageBreak + suffix },
+    selection: { anchor: offset + pageBreak.length },
   };
 }
