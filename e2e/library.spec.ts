@@ -92,7 +92,7 @@ test('a deleted script can be restored', async ({ device, page }) => {
   await signInWithScripts(device, ['Salt']);
   await selectScriptAction(device, 'Salt', 'Delete');
   await device.tapButton('Delete');
-  await device.tapButton('Recently Deleted (1)');
+  await device.tapButton('Recently deleted (1)');
   await expect(page.getByText('30 days left')).toBeVisible();
   await device.tapButton('Restore Salt');
   await device.tapButton('Back');
@@ -103,7 +103,7 @@ test('a deleted script can be deleted forever', async ({ device, page }) => {
   await signInWithData(device, ({ storage }) =>
     storage.deleteScript(storage.createScript({ title: 'Salt' }).id),
   );
-  await device.tapButton('Recently Deleted (1)');
+  await device.tapButton('Recently deleted (1)');
   await device.tapButton('Delete Salt forever');
   await device.tapButton('Delete forever');
   await expect(page.getByText('Nothing here')).toBeVisible();
@@ -116,7 +116,7 @@ test('a script deleted 31 days ago is purged', async ({ device, page }) => {
       storage.deleteScript(storage.createScript({ title: 'Salt' }).id);
     }
   });
-  await device.tapButton('Recently Deleted (1)');
+  await device.tapButton('Recently deleted (1)');
   await expect(page.getByText('1 day left')).toBeVisible();
 });
 

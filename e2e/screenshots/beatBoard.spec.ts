@@ -51,7 +51,7 @@ test('beat board', async ({ device, page, capture }) => {
   await board.tapCard('Sold twice');
   await capture('board');
 
-  await board.longPressCard('Sold twice');
+  await device.tapButton('Card actions');
   await capture('board-menu');
   await board.tapSheetButton('Edit');
   await page.getByLabel('Note').waitFor();

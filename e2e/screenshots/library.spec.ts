@@ -87,9 +87,9 @@ test('Library', async ({ device, page, capture }) => {
   await capture('library-no-results');
 });
 
-test('Recently Deleted', async ({ device, capture }) => {
+test('Recently deleted', async ({ device, capture }) => {
   await signInWithData(device, seedLibrary);
-  await device.tapButton(/^Recently Deleted/);
+  await device.tapButton(/^Recently deleted/);
   await capture('deleted');
   await device.tapButton('Restore Untitled short');
   await device.tapButton(`Delete ${LONG_TITLE} forever`);

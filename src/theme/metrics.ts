@@ -21,6 +21,9 @@ export const scriptFonts = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Text in a bar that does not scroll stops at this font scale, to leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 /** Lists and forms stop growing at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -32,6 +32,9 @@ export interface Theme {
 /** 13% opacity, as the alpha byte of a hexadecimal colour. */
 const TINT_ALPHA = '21';
 
+/** The dark `warning` of a light theme would give a grey-brown tint. */
+const WARNING_TINT_COLOR = '#FF9F0A';
+
 /** Returns `color` (`#RRGGBB`) at the opacity of a selected surface. */
 export function getTint(color: string): string {
   return `${color}${TINT_ALPHA}`;
@@ -45,7 +48,7 @@ function createTheme(name: ThemeName, palette: Palette): Theme {
       ...palette,
       accentTint: getTint(palette.accent),
       dangerTint: getTint(palette.danger),
-      warningTint: getTint(palette.warning),
+      warningTint: getTint(WARNING_TINT_COLOR),
     },
   };
 }

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TOUCH_SIZE, cornerRadius, space, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 interface Props<Value> {
   /** Names the group for screen readers. */
@@ -23,12 +31,18 @@ export function SegmentedControl<Value extends string>({
   style,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.field }, style]}
+      style={[
+        styles.track,
+        fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.multiRow,
+        { backgroundColor: colors.field },
+        style,
+      ]}
     >
       {options.map(option => {
         const isSelected = option.value === value;
@@ -39,7 +53,10 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[
+              styles.target,
+              !option.label.includes(' ') && styles.singleWord,
+            ]}
           >
             <View
               style={[
@@ -65,6 +82,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: cornerRadius.md },
+  multiRow: { flexWrap: 'wrap' },
   target: {
     flexGrow: 1,
     flexShrink: 1,
@@ -72,6 +90,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     padding: 3,
   },
+  // A single word has no line break opportunity, so the other segments shrink.
+  singleWord: { flexShrink: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

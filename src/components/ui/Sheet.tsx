@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, cornerRadius, space, useTheme } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  cornerRadius,
+  space,
+  useTheme,
+} from '../../theme';
 import type { Icon } from './icon';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
@@ -76,6 +82,7 @@ export function Sheet({
               variant="headline"
               weight="700"
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={styles.title}
             >
               {title}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cornerRadius, getTint, space, useTheme } from '../../theme';
+import { cornerRadius, space, useTheme } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ export function StateMessage({
 
   return (
     <View style={styles.container}>
-      <View style={[styles.icon, { backgroundColor: getTint(colors[tone]) }]}>
+      <View style={[styles.icon, { backgroundColor: colors[`${tone}Tint`] }]}>
         <StateIcon size={34} color={colors[tone]} />
       </View>
       <Text role="heading" variant="title" align="center">

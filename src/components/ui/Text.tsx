@@ -2,6 +2,9 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { textStyles, useTheme, type ColorName } from '../../theme';
 
+/** Large variants stop scaling here, so that a word still fits a 320-point line. */
+const MAX_SCALED_FONT_SIZE = 40;
+
 interface Props extends TextProps {
   variant?: keyof typeof textStyles;
   color?: ColorName;
@@ -20,6 +23,9 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize
+      }
       {...textProps}
       style={[
         textStyles[variant],

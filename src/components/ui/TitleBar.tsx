@@ -3,7 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, space, useTheme } from '../../theme';
+import {
+  MIN_TOUCH_SIZE,
+  MAX_BAR_FONT_SCALE,
+  space,
+  useTheme,
+} from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -30,7 +35,9 @@ export function TitleBar({ title, actions }: Props): ReactElement {
         role="heading"
         variant="headline"
         weight="700"
-        numberOfLines={1}
+        numberOfLines={2}
+        align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {title}

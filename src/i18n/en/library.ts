@@ -39,12 +39,12 @@ export const library = {
   deletion: {
     title: 'Delete “{{title}}”?',
     message:
-      'It moves to Recently Deleted with its beats and memos. You can restore it for {{days}} days.',
-    done: 'Moved to Recently Deleted',
+      'It moves to Recently deleted with its beats and memos. You can restore it for {{days}} days.',
+    done: 'Moved to Recently deleted',
   },
   deleted: {
-    title: 'Recently Deleted',
-    link: 'Recently Deleted ({{count, number}})',
+    title: 'Recently deleted',
+    link: 'Recently deleted ({{count, number}})',
     explanation:
       'Scripts stay here for {{days}} days. Then they are deleted for good, with their versions, beats and memos.',
     daysLeft_one: '{{count}} day left',

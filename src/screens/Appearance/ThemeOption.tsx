@@ -46,7 +46,11 @@ export function ThemeOption({
           return (
             <View
               key={name}
-              style={[styles.page, { backgroundColor: palette.page }]}
+              style={[
+                styles.page,
+                themeNames.length > 1 && styles.halfPage,
+                { backgroundColor: palette.page },
+              ]}
             >
               <View
                 style={[
@@ -105,6 +109,7 @@ const styles = StyleSheet.create({
     gap: 7,
     paddingHorizontal: space.sm,
   },
+  halfPage: { paddingHorizontal: space.xs },
   line: { height: 3, borderRadius: cornerRadius.pill },
   heading: { width: '70%' },
   cue: { width: '36%', alignSelf: 'center' },
