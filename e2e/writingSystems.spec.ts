@@ -1,3 +1,4 @@
+import { openBoard } from './support/beatBoard';
 import { createScript, openNewScript, ScriptEditor } from './support/editor';
 import { shareAs } from './support/exporting';
 import { createAccount, expect, test, type Device } from './support/fixtures';
@@ -85,6 +86,26 @@ for (const { language, name, location, words } of SAMPLES) {
 
       await expect(page.getByText(name, { exact: true })).toBeVisible();
       await expect(page.getByText(location, { exact: true })).toBeVisible();
+    });
+
+    test('a card is linked to a heading and opens it', async ({
+      device,
+      page,
+    }) => {
+      const board = await openBoard(device, `Dark.\n\n${script}`);
+      await device.tapButton('Add card');
+      await page.getByRole('radio', { name: 'Scene' }).click();
+      await page.getByLabel('Title', { exact: true }).fill(name);
+      await board.tapSheetButton(/^Link to a scene/);
+      await page.getByLabel('Search headings').fill(location.normalize('NFD'));
+      await page.getByRole('radio', { name: location }).click();
+      await board.tapSheetButton('Add to board');
+
+      await device.tapButton('Open in editor');
+
+      await expect
+        .poll(() => board.editor.getCaretOffset())
+        .toBe('Dark.\n\n'.length);
     });
 
     test('the Library finds a title', async ({ device, page }) => {

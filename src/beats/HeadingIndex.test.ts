@@ -49,6 +49,12 @@ describe('anchors', () => {
     expect(findOffset('.STORM\n\n# STORM\n', fields)).toBe(8);
   });
 
+  test('a long anchor is cut between graphemes', () => {
+    const [{ anchor }] = indexHeadings(`.அ${'கா'.repeat(2_000)}\n`).headings;
+
+    expect(anchor.sceneAnchor).toMatch(/^அ(?:கா)+$/);
+  });
+
   test('a heading longer than the anchor limit can be linked', () => {
     const text = `INT. ${'A'.repeat(2_000)}\n`;
 

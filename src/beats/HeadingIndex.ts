@@ -1,4 +1,5 @@
 import type { OutlineItem } from '../fountain';
+import { truncateToLength } from '../text/graphemes';
 import { type Anchor, type BeatKind, MAX_ANCHOR_LENGTH } from './beat';
 
 /** A scene heading or a section, with the anchor that links a card to it. */
@@ -16,7 +17,7 @@ export function getHeadingKind(kind: BeatKind): OutlineItem['kind'] {
 
 /** Equal for canonically equivalent spellings. Letter case is significant. */
 function getAnchorText(title: string): string {
-  return [...title.normalize('NFC')].slice(0, MAX_ANCHOR_LENGTH).join('');
+  return truncateToLength(title.normalize('NFC'), MAX_ANCHOR_LENGTH);
 }
 
 /** The headings of one version of a script that a card can link to. */

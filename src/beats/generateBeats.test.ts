@@ -31,6 +31,12 @@ test('a synopsis becomes the note', () => {
   expect(generateFrom(SCRIPT).addedBeats[1].note).toBe('They argue.');
 });
 
+test('a long synopsis is cut between graphemes', () => {
+  const [beat] = generateFrom(`# One\n\n= அ${'கா'.repeat(20_000)}`).addedBeats;
+
+  expect(beat.note).toMatch(/^அ(?:கா)+$/);
+});
+
 test('a second run adds nothing', () => {
   const { addedBeats } = generateFrom(SCRIPT);
 

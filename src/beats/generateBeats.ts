@@ -2,6 +2,7 @@
 import { v4 as generateUuid, v5 as deriveUuid } from 'uuid';
 import type { OutlineItem } from '../fountain';
 import { fitTitle } from '../storage/limits';
+import { truncateToLength } from '../text/graphemes';
 import {
   type Beat,
   BEAT_COLORS,
@@ -106,7 +107,7 @@ export function generateBeats(
         id: usedIds.has(id) ? generateUuid() : id,
         kind,
         title,
-        note: [...heading.item.synopsis].slice(0, MAX_NOTE_LENGTH).join(''),
+        note: truncateToLength(heading.item.synopsis, MAX_NOTE_LENGTH),
         x: 0,
         y: 0,
         color: COLORS[Math.max(0, actCount - 1) % COLORS.length],

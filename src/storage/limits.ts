@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
+import { truncateToLength } from '../text/graphemes';
 import { InvalidTitleError, ScriptTooLongError } from './errors';
 
 /** In UTF-16 code units. */
@@ -40,15 +40,10 @@ export function fitTitle(
   format: (shortenedTitle: string) => string = value => value,
   maxLength = MAX_TITLE_LENGTH,
 ): string {
-  let remainingLength = maxLength - [...format('')].length;
-  let shortenedTitle = '';
-  for (const { segment } of graphemeSegments(cleanTitle(title))) {
-    remainingLength -= [...segment].length;
-    if (remainingLength < 0) {
-      break;
-    }
-    shortenedTitle += segment;
-  }
+  const shortenedTitle = truncateToLength(
+    cleanTitle(title),
+    maxLength - [...format('')].length,
+  );
   return format(shortenedTitle.trimEnd());
 }
 

@@ -13,3 +13,18 @@ export function truncateGraphemes(text: string, maxCount: number): string {
   }
   return text;
 }
+
+/** Returns the leading whole graphemes of `text` within `maxLength` code points. */
+export function truncateToLength(text: string, maxLength: number): string {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  let length = 0;
+  for (const { index, segment } of graphemeSegments(text)) {
+    length += [...segment].length;
+    if (length > maxLength) {
+      return text.slice(0, index);
+    }
+  }
+  return text;
+}
