@@ -7,6 +7,7 @@ import { useEditor, useEditorState } from '../editor/EditorContext';
 import { MIN_TOUCH_SIZE, cornerRadius, useTheme } from '../theme';
 import { LANGUAGES } from '../transliteration/languages';
 import { usePhoneticService, usePhoneticSettings } from './PhoneticProvider';
+import { isSpokenElement } from './protocol';
 
 /**
  * A tap switches between Latin and the current language, and a long press goes
@@ -19,7 +20,7 @@ export function PhoneticToggle(): ReactElement | null {
   const showToast = useShowToast();
   const { settings } = usePhoneticService();
   const { languages, currentLanguage, isActive, scope } = usePhoneticSettings();
-  const isInDialogue = useEditorState(state => state.element === 'dialogue');
+  const isInDialogue = useEditorState(state => isSpokenElement(state.element));
   if (currentLanguage === null) {
     return null;
   }

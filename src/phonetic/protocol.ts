@@ -3,11 +3,18 @@
  * `latin` is in lower case.
  */
 
+import type { EditorStatus } from '../editor/protocol';
+
 export const PHONETIC_CHANNEL = 'phonetic';
 
 export const PHONETIC_SCOPES = ['dialogue', 'everything'] as const;
 
 export type PhoneticScope = (typeof PHONETIC_SCOPES)[number];
+
+/** Reports whether the scope "dialogue" covers `element`. */
+export function isSpokenElement(element: EditorStatus['element']): boolean {
+  return element === 'dialogue' || element === 'lyric';
+}
 
 export type PhoneticHostMessage =
   /** A null `scope` turns phonetic typing off. */

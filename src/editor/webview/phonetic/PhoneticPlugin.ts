@@ -13,14 +13,11 @@ export type PhoneticChannel = ExtensionChannel<
   PhoneticPageMessage
 >;
 
-/** Drawing the strip costs as much as a key, so it waits for a pause in typing. */
-const LOOKUP_DELAY_MS = 80;
-
 /** Asks the host for candidates, and applies the replacements that are known. */
 export class PhoneticPlugin implements PluginValue {
   private readonly unsubscribe: () => void;
   private readonly requestedWords = new Set<string>();
-  private lookupTimer?: ReturnType<typeof setTimeout>;
+  private lookupFrameId = 0;
 
   constructor(
     private readonly view: EditorView,
@@ -30,7 +27,7 @@ export class PhoneticPlugin implements PluginValue {
   }
 
   destroy(): void {
-    clearTimeout(this.lookupTimer);
+    cancelAnimationFrame(this.lookupFrameId);
     this.unsubscribe();
   }
 
@@ -43,11 +40,11 @@ export class PhoneticPlugin implements PluginValue {
     }
     const latin = activeWord?.latin;
     if (latin !== startState.field(phoneticField).activeWord?.latin) {
-      clearTimeout(this.lookupTimer);
+      cancelAnimationFrame(this.lookupFrameId);
       if (latin !== undefined) {
-        this.lookupTimer = setTimeout(
-          () => this.requestCandidates(latin),
-          LOOKUP_DELAY_MS,
+        // The key is painted first, and the strip is drawn before the next key.
+        this.lookupFrameId = requestAnimationFrame(() =>
+          this.requestCandidates(latin),
         );
       }
     }

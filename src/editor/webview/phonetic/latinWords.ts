@@ -1,5 +1,8 @@
 import type { EditorState } from '@codemirror/state';
-import type { PhoneticScope } from '../../../phonetic/protocol';
+import {
+  isSpokenElement,
+  type PhoneticScope,
+} from '../../../phonetic/protocol';
 import type { TextRange } from '../../protocol';
 import { getCaretElement } from '../caretElement';
 
@@ -7,8 +10,11 @@ export interface LatinWord extends TextRange {
   latin: string;
 }
 
-/** Digits and accented letters belong to a word, and rule it out. */
-const WORD = /[\p{Script=Latin}\p{M}\d]+/gu;
+/**
+ * Digits and accented letters belong to a word, and rule it out. A mark before
+ * the word, such as a vowel sign, belongs to the preceding letter.
+ */
+const WORD = /(?:[\p{Script=Latin}\d]\p{M}*)+/gu;
 const CONVERTIBLE_WORD = /^[a-z]+$/i;
 const DELIMITER = /^[\s\p{P}\p{S}]/u;
 /** A URL, an e-mail address, an abbreviation or an English contraction. */
@@ -49,10 +55,11 @@ function isInScope(
   const element = getCaretElement(state);
   const lineStart = state.sliceDoc(state.doc.lineAt(word.from).from, word.to);
   if (scope === 'dialogue') {
-    return element === 'dialogue' && !OPEN_PARENTHETICAL.test(lineStart);
+    return isSpokenElement(element) && !OPEN_PARENTHETICAL.test(lineStart);
   }
   switch (element) {
     case 'dialogue':
+    case 'lyric':
       return true;
     case 'transition':
       return false;

@@ -106,6 +106,18 @@ describe('committing', () => {
     expect(editor.text).toBe('@RAVI\nபோ ');
   });
 
+  test('a word directly after a vowel sign is committed', () => {
+    expect(openDialogue('நிலா|').typeSlowly('vaa ').text).toBe(
+      '@RAVI\nநிலாவா ',
+    );
+  });
+
+  test('lyrics count as dialogue', () => {
+    expect(openDialogue().typeSlowly('~nila vaa ').text).toBe(
+      '@RAVI\n~நிலா வா ',
+    );
+  });
+
   test('a word in emphasis or brackets is committed', () => {
     expect(openDialogue().typeSlowly('*vaa* (po)').text).toBe(
       '@RAVI\n*வா* (போ)',
@@ -170,6 +182,7 @@ describe('text that stays as typed', () => {
     'mp3 ',
     '2nd ',
     'café ',
+    'cafe\u0301 ',
     "don't ",
     'zzz ',
     'https://example.com/vaa?po=1 ',
