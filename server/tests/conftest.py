@@ -13,14 +13,11 @@ from datetime import timedelta
 
 import hypothesis
 import pytest
-from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
 from dev.app import create_dev_services
 from dev.databases import (
-    create_database_if_missing,
     delete_redis_keys,
-    drop_database,
     migrate_database,
 )
 from dev.mail_sink import Mailbox, start_mail_sink
@@ -30,6 +27,7 @@ from sceneway.auth.models import Profile
 from sceneway.auth.tokens import start_device_session
 from sceneway.clock import get_current_time
 from sceneway.database import Base
+from tests.support.databases import create_temporary_database
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -37,14 +35,9 @@ hypothesis.settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(load_dev_settings().database_url)
-    url = server_url.set(database=f"sceneway_test_{uuid.uuid4().hex}").render_as_string(False)
-    create_database_if_missing(url)
-    try:
+    with create_temporary_database() as url:
         migrate_database(url)
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture
