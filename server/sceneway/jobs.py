@@ -13,6 +13,8 @@ from sceneway.config import Settings
 from sceneway.memos import tasks as memo_tasks
 from sceneway.sync import tasks as sync_tasks
 
+BROKER_TIMEOUT_SECONDS = 3
+
 SCHEDULE = {
     **ai_tasks.SCHEDULE,
     **auth_tasks.SCHEDULE,
@@ -32,10 +34,17 @@ def init_celery(app: Flask, settings: Settings) -> None:
     celery = Celery("sceneway", task_cls=AppContextTask)
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:celery:"},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
+            # Kombu has no timeout by default, so a silent Redis would block a request for good.
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        },
         broker_connection_retry_on_startup=True,
         # By default a worker exits after 100 attempts to reconnect.
         broker_connection_max_retries=None,
+        # The schedule takes up the work of any task that could not be queued.
+        task_publish_retry_policy={"max_retries": 0},
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
         task_routes=memo_tasks.TASK_ROUTES,

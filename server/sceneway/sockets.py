@@ -1,14 +1,24 @@
 """Socket.IO. Events pass through Redis, so any API process or worker can emit them."""
 
+import logging
+
 from flask import Flask, current_app
 from flask_socketio import SocketIO
 
 from sceneway.concurrency import is_gevent_active
 from sceneway.config import Settings
 
+logger = logging.getLogger(__name__)
+
+
+def refuse_connection(error: Exception) -> bool:
+    """A client that gets no answer to `connect` waits forever; a refused one tries again."""
+    logger.error("Refusing a socket connection.", exc_info=error)
+    return False
+
 
 def create_socketio(app: Flask, settings: Settings, *, use_message_queue: bool) -> SocketIO:
-    return SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         async_mode="gevent" if is_gevent_active() else "threading",
         message_queue=settings.redis_url if use_message_queue else None,
@@ -18,6 +28,8 @@ def create_socketio(app: Flask, settings: Settings, *, use_message_queue: bool) 
         # Clients authenticate with a token, never a cookie, so the origin grants nothing.
         cors_allowed_origins="*",
     )
+    socketio.on_error_default(refuse_connection)
+    return socketio
 
 
 def get_socketio() -> SocketIO:

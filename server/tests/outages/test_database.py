@@ -56,6 +56,15 @@ def test_read_is_answered_or_refused(database_proxy, device):
     assert {response.status_code for response in responses} == {200, 503}
 
 
+def test_socket_is_refused(database_proxy, app, create_profile, create_tokens):
+    auth = {"token": create_tokens(create_profile("pro")).access_token}
+
+    with database_proxy.fail_after(0):
+        socket = app.extensions["socketio"].test_client(app, auth=auth)
+
+    assert not socket.is_connected()
+
+
 def test_each_push_is_applied_once(send_with_retry, device, script):
     def append_letter(index):
         script.texts[index + 1] = "a" * index

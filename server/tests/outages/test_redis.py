@@ -1,5 +1,6 @@
 """Redis dies in the middle of a request. Rate limits fail closed; stored work goes on."""
 
+import socket
 import uuid
 
 import pytest
@@ -30,3 +31,11 @@ def test_memo_is_accepted_without_the_task_queue(redis_proxy, device):
         response = post_memo(device)
 
     assert response.status_code == 202
+
+
+def test_memo_is_accepted_when_the_task_queue_never_answers(app, device):
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        port = silent_server.getsockname()[1]
+        app.extensions["celery"].conf.broker_url = f"redis://127.0.0.1:{port}/0"
+
+        assert post_memo(device).status_code == 202
