@@ -1,6 +1,11 @@
-import type { ProfileFields } from './support/accounts';
+import {
+  fillField,
+  revokeSessions,
+  tapDialogButton,
+} from './support/accountFlows';
+import { createAccount, type ProfileFields } from './support/accounts';
 import { generateText, openAiSheet } from './support/ai';
-import { openNewScript } from './support/editor';
+import { createScript, openNewScript } from './support/editor';
 import { expect, test, type Device } from './support/fixtures';
 
 const SCRIPT = 'INT. SLEEPER CAR - NIGHT\n\nMEERA\nThat berth is mine.';
@@ -93,6 +98,23 @@ test('offline, the daily allowance returns at midnight UTC', async ({
   await page.clock.setSystemTime(Date.now() + DAY_MS);
   await openAiSheet(device);
   await expect(page.getByText('3 of 3 today · 30 credits')).toBeVisible();
+});
+
+test('after the sign-in has expired, the sheet leads to a new one', async ({
+  device,
+  page,
+}) => {
+  const account = await createAccount();
+  await device.signIn(account);
+  const editor = await createScript(device, SCRIPT);
+  await revokeSessions(account);
+  await openAiSheet(device);
+  await device.tapButton('Sign in again');
+  await fillField(device, 'Password', account.password);
+  await tapDialogButton(device, 'Sign in');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await generateText(device);
+  await editor.expectText(`${SCRIPT}\n\n${CONTINUATION}`);
 });
 
 test('a stalled stream shows a toast', async ({ device, page }) => {

@@ -18,7 +18,7 @@ interface Props {
   title?: string;
   tone?: keyof typeof tones;
   icon?: Icon;
-  /** A small button at the trailing edge. */
+  /** A small button at the trailing edge, or below the text when that would be too narrow. */
   action?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -41,10 +41,12 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <LeadingIcon size={18} color={colors[color]} />
-      <View style={styles.text}>
-        {title ? <Text weight="600">{title}</Text> : null}
-        <Text variant="footnote">{message}</Text>
+      <View style={styles.content}>
+        <LeadingIcon size={18} color={colors[color]} />
+        <View style={styles.text}>
+          {title ? <Text weight="600">{title}</Text> : null}
+          <Text variant="footnote">{message}</Text>
+        </View>
       </View>
       {action}
     </View>
@@ -54,10 +56,21 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    rowGap: space.xs,
     padding: space.md,
     borderRadius: cornerRadius.md,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
   },
   text: { flex: 1 },
 });

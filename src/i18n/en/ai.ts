@@ -67,7 +67,7 @@ export const ai = {
       'AI is busy right now. You were not charged; try again in a moment.',
     model_timeout: 'AI took too long to answer. You were not charged.',
     model_failed: 'AI could not finish. You were not charged.',
-    session_expired: 'Sign in again from Account to use AI.',
+    session_expired: 'Sign in again to use AI.',
     unknown: 'AI is not available right now. Try again later.',
   },
 } as const;

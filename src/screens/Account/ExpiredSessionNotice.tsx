@@ -3,20 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/hooks';
 import { Button, Notice } from '../../components/ui';
 
-export function ExpiredSessionNotice(): ReactElement {
+interface Props {
+  /** Lets a sheet that shows this notice close, because the sign-in form is a sheet too. */
+  onBeforeSignIn?(): void;
+}
+
+export function ExpiredSessionNotice({ onBeforeSignIn }: Props): ReactElement {
   const { t } = useTranslation('account');
   const account = useAccount();
+
+  function openSignIn(): void {
+    onBeforeSignIn?.();
+    account.setPrompt({ type: 'signInAgain' });
+  }
 
   return (
     <Notice
       tone="warning"
       message={t('expired.message')}
       action={
-        <Button
-          label={t('expired.title')}
-          size="small"
-          onPress={() => account.setPrompt({ type: 'signInAgain' })}
-        />
+        <Button label={t('expired.title')} size="small" onPress={openSignIn} />
       }
     />
   );

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useRefreshProfile } from '../../../account/hooks';
+import { useRefreshProfile, useSignedInSession } from '../../../account/hooks';
 import { useAssistant, useAssistantState } from '../../../ai/AssistantProvider';
 import { MAX_PROMPT_LENGTH, countCodePoints } from '../../../ai/types';
 import { useAllowance } from '../../../ai/useAllowance';
@@ -17,6 +17,7 @@ import {
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScriptDocument } from '../../../storage/types';
 import { space } from '../../../theme';
+import { ExpiredSessionNotice } from '../../Account/ExpiredSessionNotice';
 import { PromptPanel } from './PromptPanel';
 import { usePlacementSummary } from './usePlacementSummary';
 
@@ -29,6 +30,7 @@ interface Props {
 export function AiForm({ document }: Props): ReactElement {
   const { t } = useTranslation(['ai', 'common']);
   const navigation = useNavigation();
+  const { isExpired } = useSignedInSession();
   const assistant = useAssistant();
   const { mode, prompt, isGenerating, isLimitReached } = useAssistantState(
     state => state,
@@ -76,7 +78,10 @@ export function AiForm({ document }: Props): ReactElement {
             message={t('offline.message')}
           />
         )}
-        {isOnline && (isLimitReached || isExhausted) && (
+        {isOnline && isExpired && (
+          <ExpiredSessionNotice onBeforeSignIn={() => assistant.closePanel()} />
+        )}
+        {isOnline && !isExpired && (isLimitReached || isExhausted) && (
           <Notice
             tone="warning"
             title={t('limit.title')}
@@ -123,7 +128,9 @@ export function AiForm({ document }: Props): ReactElement {
       <Button
         label={t('generate')}
         isBusy={isGenerating}
-        isDisabled={!isOnline || isPromptTooLong || problem !== null}
+        isDisabled={
+          !isOnline || isExpired || isPromptTooLong || problem !== null
+        }
         onPress={generate}
         style={styles.generate}
       />
