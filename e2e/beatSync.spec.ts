@@ -9,7 +9,13 @@ import { createBeat, indexHeadings } from '../src/beats/testing/fixtures';
 import { showBoard } from './support/beatBoard';
 import { expect, test } from './support/fixtures';
 import { type HeadlessDevice, sendRequest } from './sync/HeadlessDevice';
-import { openScript, shareScript, syncInTurn } from './sync/scenarios';
+import {
+  launchHeadlessDevice,
+  openScript,
+  shareScript,
+  syncInTurn,
+  TITLE,
+} from './sync/scenarios';
 
 const TEXT = '# Departure\n\nINT. CAR - DAY';
 const BEAT = createBeat();
@@ -27,6 +33,11 @@ async function launchWithBoards(
     return [sync];
   });
   return boards;
+}
+
+async function dropResponse(request: Request): Promise<Response> {
+  await sendRequest(request);
+  throw new Error('The response was dropped');
 }
 
 /** Returns two offline devices that both have `BEAT`. */
@@ -70,9 +81,9 @@ test('cards generated on both devices merge without overwriting an edit', async 
   const { boardA, boardB, syncBoth } = await shareBoard();
   const generateActs = () =>
     generateBeats(indexHeadings('# One'), []).addedBeats;
-  boardA.putGeneratedBeats(generateActs());
+  boardA.putBeats(generateActs());
   boardA.updateBeat(generateActs()[0].id, { note: 'She boards.' });
-  boardB.putGeneratedBeats(generateActs());
+  boardB.putBeats(generateActs());
 
   await syncBoth();
 
@@ -83,10 +94,7 @@ test('cards generated on both devices merge without overwriting an edit', async 
 test('a change is sent again after a dropped response and a relaunch', async () => {
   const { deviceA, boardA, boardB, syncBoth } = await shareBoard();
   boardA.updateBeat(BEAT.id, { title: 'Refund' });
-  deviceA.interceptNextPush(async request => {
-    await sendRequest(request);
-    throw new Error('The response was dropped');
-  });
+  deviceA.interceptNextPush(dropResponse);
   await deviceA.sync();
 
   await launchWithBoards(deviceA);
@@ -94,6 +102,32 @@ test('a change is sent again after a dropped response and a relaunch', async () 
 
   expect(boardB.listBeats()).toEqual([{ ...BEAT, title: 'Refund' }]);
   expect(deviceA.engine.hasUnsyncedChanges()).toBe(false);
+});
+
+test('a retried push does not overwrite a later edit of another device', async () => {
+  const { deviceA, deviceB, boardA, boardB, syncBoth } = await shareBoard();
+  boardA.updateBeat(BEAT.id, { note: 'She stays.' });
+  deviceA.interceptNextPush(dropResponse);
+  await syncInTurn(deviceA, deviceB);
+  boardB.updateBeat(BEAT.id, { note: 'She stays. He leaves.' });
+  await deviceB.sync();
+
+  await syncBoth();
+
+  expect(boardA.listBeats()[0].note).toBe('She stays. He leaves.');
+});
+
+test('cards rebuilt from an old snapshot yield to the server', async () => {
+  const { account, scriptId, deviceA, boardA } = await shareBoard();
+  boardA.updateBeat(BEAT.id, { title: 'Refund' });
+  await deviceA.sync();
+  const rebuilt = await launchHeadlessDevice(account);
+  rebuilt.storage.createScript({ id: scriptId, title: TITLE, text: TEXT });
+  await (await launchWithBoards(rebuilt)).restore(scriptId, [BEAT]);
+
+  await syncInTurn(rebuilt, deviceA);
+
+  expect(boardA.listBeats()[0].title).toBe('Refund');
 });
 
 test('a board larger than one request and one page arrives whole', async () => {

@@ -1,6 +1,5 @@
 import type { ScriptStorage, Unsubscribe } from '../storage/types';
 import type { PullResponse, SyncParticipant } from '../sync/types';
-import { listChangedGroups } from './beat';
 import type { BeatChange, BeatsApi } from './beatsApi';
 import type { BoardRepository } from './BoardRepository';
 import { type Entry, getBeat, type RemoteBeat } from './entry';
@@ -11,8 +10,7 @@ const MAX_PUSHED_BEAT_COUNT = 200;
 const INCOMPLETE_PREFIX = 'beats/incomplete/';
 
 function serializeEntry(entry: Entry): BeatChange {
-  const changed = listChangedGroups({}, entry.changes).map(({ name }) => name);
-  return { ...getBeat(entry), changed };
+  return { ...getBeat(entry), changeIds: entry.changeIds };
 }
 
 export class BeatSync implements SyncParticipant {

@@ -98,6 +98,15 @@ describe('storage', () => {
     expect(next.board.listBeats()).toEqual([beat]);
   });
 
+  test('editing a card restores a script that another device deleted', async () => {
+    const { storage, scriptId, board, beat } = await openBoardWithCard();
+    storage.deleteScript(scriptId, 'remote');
+
+    board.updateBeat(beat.id, { title: 'Refund' });
+
+    expect(storage.getScript(scriptId)?.deletedAt).toBeNull();
+  });
+
   test('a purged script leaves no card, even after a late response', async () => {
     const { storage, scriptId, acknowledgeCard } = await openBoardWithCard();
 

@@ -11,12 +11,12 @@ import {
   acknowledgeEntry,
   applyLocalBeat,
   applyRemoteBeat,
-  createDefaultEntry,
   createEntry,
   type Entry,
   getBeat,
   isUnsynced,
   type RemoteBeat,
+  requeueEntry,
 } from './entry';
 import type { Point, Viewport } from './geometry';
 
@@ -122,20 +122,19 @@ export class Board {
 
   /** Adds or overwrites cards. */
   putBeats(beats: readonly Beat[]): void {
-    this.writeBeats(beats, createEntry);
+    if (beats.length > 0) {
+      this.writeBeats(beats);
+      this.persistence.onEdit();
+    }
   }
 
-  /** As `putBeats`, but a new card yields to another device's of the same id. */
-  putGeneratedBeats(beats: readonly Beat[]): void {
-    this.writeBeats(beats, createDefaultEntry);
-  }
-
+  /** Applies a snapshot. It is not the writer's edit, so `onEdit` is not called. */
   replaceBeats(beats: readonly Beat[]): void {
     const keptIds = new Set(beats.map(beat => beat.id));
     const deletedBeats = this.listBeats()
       .filter(beat => !keptIds.has(beat.id))
       .map(beat => ({ ...beat, deleted: true }));
-    this.putBeats([...beats, ...deletedBeats]);
+    this.writeBeats([...beats, ...deletedBeats]);
     this.store.setState({ undoSteps: [], isDamaged: false });
   }
 
@@ -159,7 +158,7 @@ export class Board {
   }
 
   markAllUnsynced(): void {
-    this.saveEntries([...this.beats.values()].map(createEntry));
+    this.saveEntries([...this.entries.values()].map(requeueEntry));
   }
 
   private requireBeat(id: string): Beat {
@@ -183,19 +182,14 @@ export class Board {
     return step;
   }
 
-  private writeBeats(
-    beats: readonly Beat[],
-    createNewEntry: (beat: Beat) => Entry,
-  ): void {
-    const entries = beats.map(input => {
-      const beat = beatSchema.parse(input);
-      const entry = this.entries.get(beat.id);
-      return entry ? applyLocalBeat(entry, beat) : createNewEntry(beat);
-    });
-    if (entries.length > 0) {
-      this.saveEntries(entries);
-      this.persistence.onEdit();
-    }
+  private writeBeats(beats: readonly Beat[]): void {
+    this.saveEntries(
+      beats.map(input => {
+        const beat = beatSchema.parse(input);
+        const entry = this.entries.get(beat.id);
+        return entry ? applyLocalBeat(entry, beat) : createEntry(beat);
+      }),
+    );
   }
 
   private saveEntries(changedEntries: Entry[]): void {

@@ -38,6 +38,8 @@ export class BoardRepository implements ScriptAttachment {
   async restore(scriptId: string, value: unknown): Promise<void> {
     const board = await this.openBoard(scriptId);
     board.replaceBeats(z.array(beatSchema).parse(value));
+    this.storage.markEdited(scriptId);
+    this.onEdit(scriptId);
   }
 
   async purge(scriptId: string): Promise<void> {
@@ -58,6 +60,8 @@ export class BoardRepository implements ScriptAttachment {
         hasScript() && records.writeEntries(allEntries, changedEntries),
       saveViewport: viewport => hasScript() && records.writeViewport(viewport),
       onEdit: () => {
+        // As with typing, an edit outranks another device's deletion of the script.
+        storage.restoreScript(scriptId);
         storage.markEdited(scriptId);
         this.onEdit(scriptId);
       },

@@ -67,7 +67,7 @@ export type Anchor = Pick<Beat, 'sceneAnchor' | 'anchorOccurrence'>;
 export const NO_ANCHOR: Anchor = { sceneAnchor: null, anchorOccurrence: 0 };
 
 /** The units of merging: the fields of a group change together. */
-const FIELD_GROUPS = [
+export const FIELD_GROUPS = [
   { name: 'kind', fields: ['kind'] },
   { name: 'title', fields: ['title'] },
   { name: 'note', fields: ['note'] },
@@ -77,7 +77,7 @@ const FIELD_GROUPS = [
   { name: 'deleted', fields: ['deleted'] },
 ] as const;
 
-type FieldGroup = (typeof FIELD_GROUPS)[number];
+export type FieldGroup = (typeof FIELD_GROUPS)[number];
 
 /** Returns the groups that `after` holds with a value other than `before`'s. */
 export function listChangedGroups(
@@ -89,14 +89,11 @@ export function listChangedGroups(
   );
 }
 
-/** Returns the fields of `after` that belong to a changed group. */
-export function getChangedFields(
-  before: BeatFields,
-  after: BeatFields,
+export function pickFields(
+  source: BeatFields,
+  groups: readonly FieldGroup[],
 ): BeatFields {
   return Object.fromEntries(
-    listChangedGroups(before, after).flatMap(({ fields }) =>
-      fields.map(field => [field, after[field]]),
-    ),
+    groups.flatMap(({ fields }) => fields.map(field => [field, source[field]])),
   );
 }

@@ -1,7 +1,15 @@
 /** A card as the device stores it, and the rules by which it merges. */
+import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import type { Schemas } from '../api/client';
-import { type Beat, beatSchema, getChangedFields } from './beat';
+import {
+  type Beat,
+  beatSchema,
+  FIELD_GROUPS,
+  type FieldGroup,
+  listChangedGroups,
+  pickFields,
+} from './beat';
 
 export type RemoteBeat = Schemas['BeatList']['beats'][number];
 
@@ -12,6 +20,8 @@ export const entrySchema = z.object({
   version: z.number(),
   /** The fields that the server has not acknowledged. They override `base`. */
   changes: beatSchema.omit({ id: true }).partial(),
+  /** By group of `changes`, the id by which the server recognises a retry. */
+  changeIds: z.record(z.string(), z.string()),
 });
 
 export type Entry = z.infer<typeof entrySchema>;
@@ -21,26 +31,47 @@ export function getBeat({ base, changes }: Entry): Beat {
 }
 
 export function isUnsynced(entry: Entry): boolean {
-  return Object.keys(entry.changes).length > 0;
+  return Object.keys(entry.changeIds).length > 0;
 }
 
-/** Returns an entry whose every field overwrites the server's. */
+function addChanges(
+  entry: Entry,
+  beat: Beat,
+  groups: readonly FieldGroup[],
+): Entry {
+  const id = generateUuid();
+  return {
+    ...entry,
+    changes: { ...entry.changes, ...pickFields(beat, groups) },
+    changeIds: {
+      ...entry.changeIds,
+      ...Object.fromEntries(groups.map(({ name }) => [name, id])),
+    },
+  };
+}
+
+function listGroups(...names: FieldGroup['name'][]): FieldGroup[] {
+  return FIELD_GROUPS.filter(({ name }) => names.includes(name));
+}
+
+/** The new card yields to a live card of the same id on the server. */
 export function createEntry(beat: Beat): Entry {
-  return { base: beat, version: 0, changes: getChangedFields({}, beat) };
+  const entry = { base: beat, version: 0, changes: {}, changeIds: {} };
+  return addChanges(entry, beat, listGroups('deleted'));
 }
 
-/** Returns an entry that yields to a card of the same id on the server. */
-export function createDefaultEntry(beat: Beat): Entry {
-  return { base: beat, version: 0, changes: { deleted: false } };
+/** Queues every field, for a server that may have lost the card. */
+export function requeueEntry(entry: Entry): Entry {
+  return addChanges({ ...entry, version: 0 }, getBeat(entry), FIELD_GROUPS);
 }
 
 export function applyLocalBeat(entry: Entry, beat: Beat): Entry {
-  const changes = getChangedFields(getBeat(entry), beat);
+  const groups = listChangedGroups(getBeat(entry), beat);
   // New text restores a card that another device has deleted in the meantime.
-  if ('title' in changes || 'note' in changes) {
-    changes.deleted = beat.deleted;
+  if (listGroups('title', 'note').some(group => groups.includes(group))) {
+    groups.push(...listGroups('deleted'));
   }
-  return { ...entry, changes: { ...entry.changes, ...changes } };
+  return groups.length > 0 ? addChanges(entry, beat, groups) : entry;
 }
 
 /** Returns `entry` itself when `remote` is not newer than it. */
@@ -58,11 +89,21 @@ export function applyRemoteBeat(
     );
   }
   const base = beatSchema.parse(remote);
-  return { base, version, changes: entry?.changes ?? {} };
+  return { changes: {}, changeIds: {}, ...entry, base, version };
 }
 
 /** Keeps only the changes that were made after `sentEntry` was read. */
 export function acknowledgeEntry(entry: Entry, sentEntry: Entry): Entry {
-  const changes = getChangedFields(sentEntry.changes, entry.changes);
-  return { ...entry, changes };
+  const { changeIds } = entry;
+  const groups = FIELD_GROUPS.filter(
+    ({ name }) =>
+      name in changeIds && changeIds[name] !== sentEntry.changeIds[name],
+  );
+  return {
+    ...entry,
+    changes: pickFields(entry.changes, groups),
+    changeIds: Object.fromEntries(
+      groups.map(({ name }) => [name, changeIds[name]]),
+    ),
+  };
 }

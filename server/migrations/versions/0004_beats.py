@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects.postgresql import JSONB
 
 revision = "0004"
 down_revision = "0003"
@@ -28,6 +29,7 @@ def upgrade() -> None:
         sa.Column("anchor_occurrence", sa.Integer, nullable=False),
         sa.Column("deleted", sa.Boolean, nullable=False),
         sa.Column("purged", sa.Boolean, nullable=False),
+        sa.Column("applied_change_ids", JSONB, nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
     )
     op.create_index(None, "beats", ["profile_id", "change_version"])

@@ -10,6 +10,8 @@ from sceneway.beats.schemas import BeatChange, BeatPushRequest, FieldGroup
 from sceneway.clock import get_current_time
 from sceneway.sync.models import ChangeFeed
 
+REMEMBERED_CHANGE_COUNT = 32
+
 GROUP_COLUMNS: dict[FieldGroup, tuple[str, ...]] = {
     "kind": ("kind",),
     "title": ("title",),
@@ -28,24 +30,36 @@ def merge_beats(session: Session, feed: ChangeFeed, request: BeatPushRequest) ->
     )
     beats = {beat.id: beat for beat in session.scalars(query)}
     for change in request.beats:
-        groups = _select_groups(beats.get(change.id), change)
-        if change.id not in beats:
+        is_new = change.id not in beats
+        if is_new:
             beats[change.id] = Beat(
-                id=change.id, script_id=request.script_id, profile_id=feed.profile_id
+                id=change.id,
+                script_id=request.script_id,
+                profile_id=feed.profile_id,
+                applied_change_ids={},
             )
-        _copy_groups(feed, beats[change.id], change, groups)
+        beat = beats[change.id]
+        groups = _record_change_ids(beat, change)
+        is_restored = beat.deleted and "deleted" in groups and not change.deleted
+        # A new or restored card is taken whole. A deleted card accepts no other change.
+        if is_new or is_restored:
+            _copy_groups(feed, beat, change, GROUP_COLUMNS)
+        elif not beat.deleted:
+            _copy_groups(feed, beat, change, groups)
     session.add_all(beats.values())
     return list(beats.values())
 
 
-def _select_groups(beat: Beat | None, change: BeatChange) -> Iterable[FieldGroup]:
-    """A new or restored card is taken whole. A deleted card accepts no other change."""
-    if beat is None:
-        return GROUP_COLUMNS
-    if beat.deleted:
-        is_restored = "deleted" in change.changed and not change.deleted
-        return GROUP_COLUMNS if is_restored else ()
-    return change.changed
+def _record_change_ids(beat: Beat, change: BeatChange) -> list[FieldGroup]:
+    """Return the changed groups, except those that a retry sends a second time."""
+    groups = []
+    for group, change_id in change.change_ids.items():
+        applied_ids = beat.applied_change_ids.get(group, [])
+        if str(change_id) not in applied_ids:
+            latest_ids = [*applied_ids, str(change_id)][-REMEMBERED_CHANGE_COUNT:]
+            beat.applied_change_ids = {**beat.applied_change_ids, group: latest_ids}
+            groups.append(group)
+    return groups
 
 
 def _copy_groups(

@@ -4,6 +4,7 @@ import uuid
 from datetime import datetime
 
 from sqlalchemy import Double, ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sceneway.database import Base
@@ -31,4 +32,6 @@ class Beat(ChangeTracked, Base):
     deleted: Mapped[bool]
     # The row stays without its text, so that a device that was long offline learns of the deletion.
     purged: Mapped[bool]
+    # By group of fields, the ids of the latest changes, oldest first.
+    applied_change_ids: Mapped[dict[str, list[str]]] = mapped_column(JSONB)
     updated_at: Mapped[datetime]

@@ -36,7 +36,9 @@ class BeatChange(ApiModel):
     scene_anchor: str | None = Field(max_length=MAX_ANCHOR_LENGTH)
     anchor_occurrence: int = Field(ge=0, lt=2**31, description="Among identical headings, from 0.")
     deleted: bool
-    changed: list[FieldGroup]
+    change_ids: dict[FieldGroup, uuid.UUID] = Field(
+        description="An id for each changed group. A retry repeats it."
+    )
 
 
 class BeatPushRequest(ApiModel):

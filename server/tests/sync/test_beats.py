@@ -24,10 +24,14 @@ CARD = {
 }
 
 
+def create_ids(*groups):
+    return dict.fromkeys(groups, str(uuid.uuid4()))
+
+
 def build_request(script, *changes):
     return {
         "scriptId": script.id,
-        "beats": [{**CARD, "changed": [], **change} for change in changes],
+        "beats": [{**CARD, "changeIds": {}, **change} for change in changes],
     }
 
 
@@ -63,39 +67,49 @@ def test_new_card_is_pulled(push, read_card):
 
 
 def test_move_and_retitle_both_survive(push, read_card):
-    push(x=300, y=200, changed=["position"])
-    push(title="Refund", changed=["title"])
+    push(x=300, y=200, changeIds=create_ids("position"))
+    push(title="Refund", changeIds=create_ids("title"))
 
     assert read_card() == {**CARD, "x": 300, "y": 200, "title": "Refund"}
 
 
 def test_later_push_of_a_field_wins(push, read_card):
-    push(x=300, changed=["position"])
-    push(y=200, changed=["position"])
+    push(x=300, changeIds=create_ids("position"))
+    push(y=200, changeIds=create_ids("position"))
 
     assert read_card() == {**CARD, "y": 200}
 
 
 def test_push_returns_the_merged_card(push):
-    push(title="Refund", changed=["title"])
+    push(title="Refund", changeIds=create_ids("title"))
 
-    [card] = push(x=300, changed=["position"]).json["beats"]
+    [card] = push(x=300, changeIds=create_ids("position")).json["beats"]
 
     assert (card["title"], card["x"]) == ("Refund", 300)
 
 
 def test_repeated_push_is_no_new_change(push, pull):
-    push(title="Refund", changed=["title"])
+    push(title="Refund", changeIds=create_ids("title"))
     version = pull()["version"]
 
-    push(title="Refund", changed=["title"])
+    push(title="Refund", changeIds=create_ids("title"))
 
     assert pull()["version"] == version
 
 
+def test_retry_does_not_overwrite_a_later_edit(push, read_card):
+    change_ids = create_ids("title")
+    push(title="Refund", changeIds=change_ids)
+    push(title="Refund the half", changeIds=create_ids("title"))
+
+    push(title="Refund", changeIds=change_ids)
+
+    assert read_card()["title"] == "Refund the half"
+
+
 def test_move_does_not_restore_a_deleted_card(push, read_card):
-    push(deleted=True, changed=["deleted"])
-    push(x=300, changed=["position"])
+    push(deleted=True, changeIds=create_ids("deleted"))
+    push(x=300, changeIds=create_ids("position"))
 
     assert read_card()["deleted"] is True
 
@@ -109,7 +123,7 @@ def test_copy_of_a_script_keeps_its_own_cards(push, client, create_script, scrip
 
 
 def test_title_limit_counts_code_points(push):
-    assert push(title="🎬" * 80, changed=["title"]).status_code == 200
+    assert push(title="🎬" * 80, changeIds=create_ids("title")).status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -135,7 +149,7 @@ def test_title_limit_counts_code_points(push):
     ids=lambda fields: str(fields)[:30],
 )
 def test_invalid_card_refuses_the_whole_push(push, client, script, read_card, fields):
-    valid_change = {"title": "Refund", "changed": ["title"]}
+    valid_change = {"title": "Refund", "changeIds": create_ids("title")}
     request = build_request(script, valid_change, {"id": str(uuid.uuid4()), **fields})
 
     response = client.post("/sync/beats", json=request)
@@ -166,7 +180,7 @@ def test_large_board_is_pulled_in_pages(client, script, pull):
 
 
 def test_deleted_card_keeps_its_text_for_30_days(push, read_card, purge_after):
-    push(deleted=True, changed=["deleted"])
+    push(deleted=True, changeIds=create_ids("deleted"))
 
     purge_after(29)
 
@@ -174,7 +188,7 @@ def test_deleted_card_keeps_its_text_for_30_days(push, read_card, purge_after):
 
 
 def test_purge_erases_the_text_of_a_deleted_card(push, read_card, purge_after):
-    push(deleted=True, changed=["deleted"])
+    push(deleted=True, changeIds=create_ids("deleted"))
 
     purge_after(31)
 
@@ -188,10 +202,10 @@ def test_purge_leaves_a_live_card(push, read_card, purge_after):
 
 
 def test_edit_restores_a_purged_card_whole(push, read_card, purge_after):
-    push(deleted=True, changed=["deleted"])
+    push(deleted=True, changeIds=create_ids("deleted"))
     purge_after(31)
 
-    push(note="She stays.", changed=["note", "deleted"])
+    push(note="She stays.", changeIds=create_ids("note", "deleted"))
 
     assert read_card() == {**CARD, "note": "She stays."}
 

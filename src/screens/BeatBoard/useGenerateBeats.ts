@@ -12,7 +12,7 @@ export function useGenerateBeats(): () => void {
   return () => {
     const previousBeats = board.listBeats();
     const { addedBeats, linkedBeats } = generateBeats(headings, previousBeats);
-    board.putGeneratedBeats([...addedBeats, ...linkedBeats]);
+    board.putBeats([...addedBeats, ...linkedBeats]);
 
     if (addedBeats.length > 0) {
       camera.showBeatAtOrigin(addedBeats[0]);

@@ -118,7 +118,12 @@ const styles = StyleSheet.create({
   },
   muted: { opacity: 0.55 },
   faded: { opacity: 0.3 },
-  lifted: { boxShadow: FLOATING_SHADOW, pointerEvents: 'none' },
+  lifted: {
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
+    // In the preview this makes a compositing layer, as a native view already is.
+    backfaceVisibility: 'hidden',
+  },
   ring: {
     position: 'absolute',
     inset: -RING_OFFSET,

@@ -6,11 +6,11 @@ import {
   type BeatContent,
   beatContentSchema,
   type BeatKind,
-  getChangedFields,
   listChangedGroups,
   MAX_BEAT_TITLE_LENGTH,
   MAX_NOTE_LENGTH,
   NO_ANCHOR,
+  pickFields,
 } from '../../../beats/beat';
 import {
   findFreePosition,
@@ -80,7 +80,8 @@ export function useBeatForm(beat: Beat | null): BeatForm {
     setIsSubmitted(true);
     if (content && beat) {
       // Untouched fields are not written: another device may have changed them.
-      board.updateBeat(beat.id, getChangedFields(initialContent, content));
+      const groups = listChangedGroups(initialContent, content);
+      board.updateBeat(beat.id, pickFields(content, groups));
     } else if (content) {
       addBeat(content);
     }
