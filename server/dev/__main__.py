@@ -29,6 +29,8 @@ def list_stand_in_notices(settings: Settings) -> list[str]:
     ]
     if settings.llm_base_url is None:
         notices.append("AI: fixed stand-in text (set LLM_BASE_URL and LLM_MODEL for a real model)")
+    if settings.whisper_model is None:
+        notices.append("Transcription: pocketsphinx, English only (set WHISPER_MODEL for Whisper)")
     return notices
 
 
