@@ -1,12 +1,11 @@
 import { expect, test as base } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { startStack, type Stack } from '../dev/stack/startStack';
+import { runSql } from './support/database';
 import { createMemoClient, createSpeechFile } from './support/memoUploads';
 
 const POLL_OPTIONS = { timeout: 120_000, intervals: [200] };
 
 const test = base.extend<{ stack: Stack }>({
-  // eslint-disable-next-line no-empty-pattern
   stack: async ({}, provide) => {
     const stack = await startStack();
     stack.processes.transcriber.start();
@@ -16,10 +15,6 @@ const test = base.extend<{ stack: Stack }>({
 });
 
 test.slow();
-
-function runSql({ databaseUrl }: Stack, sql: string): string {
-  return execFileSync('psql', [databaseUrl, '-Atc', sql]).toString().trim();
-}
 
 async function waitForTranscriptionStart(stack: Stack, memoId: string) {
   const sql = `SELECT run_count FROM memos WHERE id = '${memoId}'`;

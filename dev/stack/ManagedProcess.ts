@@ -15,9 +15,7 @@ const STOP_TIMEOUT_MS = 5000;
 export class ManagedProcess {
   private child: ChildProcess | null = null;
 
-  constructor(private readonly options: ProcessOptions) {
-    process.once('exit', () => this.sendSignal('SIGKILL'));
-  }
+  constructor(private readonly options: ProcessOptions) {}
 
   get pid(): number | undefined {
     return this.child?.pid;
@@ -34,7 +32,10 @@ export class ManagedProcess {
     child.stdout.setEncoding('utf8').on('data', onOutput);
     child.stderr.setEncoding('utf8').on('data', onOutput);
     child.on('error', error => onOutput(`${error.message}\n`));
+    const killChild = (): void => this.sendSignal('SIGKILL');
+    process.once('exit', killChild);
     child.on('close', () => {
+      process.off('exit', killChild);
       this.child = null;
     });
     this.child = child;

@@ -16,7 +16,7 @@ const POLL_JOB = 'poll';
 const DELETE_JOB = 'delete';
 const POLL_INTERVAL_MS = 3_000;
 /** The statuses with which the server, or a proxy, refuses this one recording. */
-const REFUSAL_STATUSES = [400, 413, 422, 500];
+const REFUSAL_STATUSES = [400, 413, 422];
 
 export interface QueueConditions {
   isOnline: boolean;
@@ -55,6 +55,8 @@ export class MemoQueue {
     hasUploadFailed: false,
   }));
   private readonly scheduler: JobScheduler;
+  /** Uploads that got no answer, by memo id. */
+  private readonly failureCounts = new Map<string, number>();
   private conditions: QueueConditions = { isOnline: false, isPro: false };
   private upload: { memoId: string; controller: AbortController } | null = null;
 
@@ -97,7 +99,7 @@ export class MemoQueue {
     const { isPro } = this.conditions;
     const jobs: Job[] = [];
     if (isPro && this.listMemos('queued').length > 0) {
-      jobs.push({ key: UPLOAD_JOB, run: () => this.uploadOldestMemo() });
+      jobs.push({ key: UPLOAD_JOB, run: () => this.uploadNextMemo() });
     }
     if (isPro && this.listMemos('transcribing').length > 0) {
       jobs.push({ key: POLL_JOB, run: () => this.pollMemos() });
@@ -108,7 +110,7 @@ export class MemoQueue {
     return jobs;
   }
 
-  /** Oldest first. The memos of a deleted script wait until it is restored. */
+  /** The memos of a deleted script wait until it is restored. */
   private listMemos(status: Memo['status']): Memo[] {
     const { repository, storage } = this.options;
     return repository
@@ -117,8 +119,7 @@ export class MemoQueue {
         memo =>
           memo.status === status &&
           storage.getScript(memo.scriptId)?.deletedAt === null,
-      )
-      .sort((first, second) => first.createdAt - second.createdAt);
+      );
   }
 
   /** A deletion that overtook its memo's upload would leave the audio on the server. */
@@ -128,8 +129,23 @@ export class MemoQueue {
       .filter(memoId => memoId !== this.upload?.memoId);
   }
 
-  private async uploadOldestMemo(): Promise<void> {
-    const memo = this.listMemos('queued').at(0);
+  private getFailureCount({ id }: Memo): number {
+    return this.failureCounts.get(id) ?? 0;
+  }
+
+  /** A memo whose upload keeps failing does not hold up the later ones. */
+  private selectNextMemo(): Memo | undefined {
+    return this.listMemos('queued')
+      .sort(
+        (first, second) =>
+          this.getFailureCount(first) - this.getFailureCount(second) ||
+          first.createdAt - second.createdAt,
+      )
+      .at(0);
+  }
+
+  private async uploadNextMemo(): Promise<void> {
+    const memo = this.selectNextMemo();
     if (!memo) {
       return;
     }
@@ -143,6 +159,7 @@ export class MemoQueue {
       const reason = getRefusalReason(error);
       this.endUpload(memo.id, reason);
       if (reason === null) {
+        this.failureCounts.set(memo.id, this.getFailureCount(memo) + 1);
         throw error;
       }
     } finally {

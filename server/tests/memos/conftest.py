@@ -19,11 +19,6 @@ class ScriptedRecognizer:
 
 
 @pytest.fixture
-def settings(settings, tmp_path):
-    return settings.model_copy(update={"media_directory": tmp_path / "media"})
-
-
-@pytest.fixture
 def recognizer():
     return ScriptedRecognizer()
 

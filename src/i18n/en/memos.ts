@@ -74,7 +74,7 @@ export const memos = {
   permission: {
     title: 'The microphone is off',
     message:
-      'Sceneway needs the microphone to record voice memos. Allow it in Settings, then come back.',
+      'Sceneway needs the microphone to record voice memos. You can allow it in Settings.',
     openSettings: 'Open Settings',
   },
   language: {

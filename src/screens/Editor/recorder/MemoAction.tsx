@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Chip } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { useMemoService } from '../../../memos/hooks';
 import { getRemainingRetryCount } from '../../../memos/memoRules';
 import type { Memo } from '../../../memos/types';
@@ -22,16 +22,22 @@ export function MemoAction({ memo, onInsert }: Props): ReactElement | null {
 
   if (transcript !== null) {
     return (
-      <Chip
+      <Button
         label={t('insert')}
-        isSelected
+        variant="tinted"
+        size="small"
         onPress={() => onInsert(transcript)}
       />
     );
   }
   if (status === 'failed') {
     return getRemainingRetryCount(memo) > 0 ? (
-      <Chip label={t('retry')} onPress={() => service.retryMemo(memo.id)} />
+      <Button
+        label={t('retry')}
+        variant="secondary"
+        size="small"
+        onPress={() => service.retryMemo(memo.id)}
+      />
     ) : null;
   }
   return status === 'queued' ? (
