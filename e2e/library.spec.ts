@@ -106,7 +106,7 @@ test('a deleted script can be deleted forever', async ({ device, page }) => {
   await device.tapButton('Recently deleted (1)');
   await device.tapButton('Delete Salt forever');
   await device.tapButton('Delete forever');
-  await expect(page.getByText('Nothing here')).toBeVisible();
+  await expect(page.getByText('No deleted scripts')).toBeVisible();
 });
 
 test('a script deleted 31 days ago is purged', async ({ device, page }) => {

@@ -17,6 +17,7 @@ import { createAccount, expect, test } from '../support/screenshots';
 const TITLE = 'Night Train to Madurai';
 const LONG_TITLE =
   'The Extremely Long and Winding Account of the Last Ferry to Leave Rameswaram Before the Storm';
+const LONG_VERSION_NAME = 'இரண்டாம் வரைவு, as sent to the producers in Chennai';
 
 function seedLibrary({ storage, setAge }: SeedContext): void {
   const scripts = [
@@ -85,6 +86,11 @@ test('Library', async ({ device, page, capture }) => {
   await device.tapButton('Cancel');
   await page.getByLabel('Search scripts').fill('monsoon');
   await capture('library-no-results');
+  await device.tapButton('Clear search');
+  await selectScriptAction(device, LONG_TITLE, 'Delete');
+  await capture('library-delete-long-title');
+  await device.tapButton('Delete');
+  await capture('library-deleted');
 });
 
 test('Recently deleted', async ({ device, capture }) => {
@@ -109,6 +115,20 @@ test('History', async ({ device, page, capture }) => {
   await device.tapButton('Close');
   await device.tapButton('Save a named version');
   await capture('history-name');
+  await page.getByLabel('Name', { exact: true }).fill(LONG_VERSION_NAME);
+  await device.tapButton('Save');
+  await device.tapButton(new RegExp(`^${LONG_VERSION_NAME}`));
+  await expect(page.getByText('No changes')).toBeVisible();
+  await capture('history-identical');
+  await device.tapButton('Delete this version');
+  await capture('history-delete');
+});
+
+test('a long title in the Editor', async ({ device, page, capture }) => {
+  await signInWithData(device, seedLibrary);
+  await openScript(page, LONG_TITLE);
+  await expect(page.getByText(/^Page 1 of/)).toBeVisible();
+  await capture('editor-long-title');
 });
 
 test('recovery', async ({ device, page, capture }) => {

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
+import { launchOptions } from '../support/browser';
 
 const variants = [
   { theme: 'dark', width: 390, height: 844 },
@@ -14,6 +15,14 @@ export default defineConfig<{ theme: string }>({
   testDir: '.',
   testIgnore: [],
   outputDir: '../../test-results',
+  use: {
+    ...baseConfig.use,
+    // Hinting rounds glyph advances to whole pixels, so lines would wrap earlier than on a phone.
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, '--font-render-hinting=none'],
+    },
+  },
   projects: variants.map(({ theme, width, height }) => ({
     name: `${theme}-${width}`,
     use: { theme, viewport: { width, height } },

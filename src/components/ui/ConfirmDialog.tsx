@@ -39,7 +39,7 @@ export function ConfirmDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="headline" weight="700">
             {title}
           </Text>
           <Text color="mutedText" style={styles.message}>

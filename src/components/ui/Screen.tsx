@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, space, useTheme } from '../../theme';
+import { Divider } from './Divider';
 import { TitleBar } from './TitleBar';
 
 interface Props {
@@ -57,9 +58,12 @@ export function Screen({
         children
       )}
       {footer ? (
-        <View style={[styles.column, styles.footer, bottomPadding]}>
-          {footer}
-        </View>
+        <>
+          <Divider />
+          <View style={[styles.column, styles.footer, bottomPadding]}>
+            {footer}
+          </View>
+        </>
       ) : null}
     </View>
   );
@@ -74,5 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   content: { flexGrow: 1, gap: space.xl, paddingVertical: space.lg },
-  footer: { gap: space.sm, paddingTop: space.sm },
+  footer: { gap: space.sm, paddingTop: space.md },
 });

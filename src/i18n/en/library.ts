@@ -14,6 +14,7 @@ export const library = {
   numberedCopyTitle: '{{title}} (copy {{number}})',
   actionsFor: 'Actions for {{title}}',
   rename: 'Rename',
+  renameTitle: 'Rename script',
   duplicate: 'Duplicate',
   export: 'Export',
   history: 'Version history',
@@ -24,7 +25,7 @@ export const library = {
   sort: {
     title: 'Sort by',
     edited: 'Last edited',
-    created: 'Newest first',
+    created: 'Date created',
     name: 'Title',
   },
   empty: {
@@ -58,7 +59,7 @@ export const library = {
     purgeMessage:
       'Its text, versions, beats and memos are removed from this phone. This can’t be undone.',
     purgeFailed: 'Couldn’t delete “{{title}}”. Try again.',
-    emptyTitle: 'Nothing here',
+    emptyTitle: 'No deleted scripts',
     emptyMessage:
       'A script that you delete can be restored from here for {{days}} days.',
   },

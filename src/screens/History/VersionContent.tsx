@@ -2,7 +2,7 @@ import type { Text as ScriptText } from '@codemirror/state';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { SegmentedControl, StateMessage, Text } from '../../components/ui';
 import { scriptFonts, space } from '../../theme';
 import { compareVersions } from './compareVersions';
@@ -25,11 +25,13 @@ function ChangeList({ versionText, currentText }: Props): ReactElement {
 
   if (rows.length === 0) {
     return (
-      <StateMessage
-        icon={CircleCheck}
-        title={t('identical.title')}
-        message={t('identical.message')}
-      />
+      <ScrollView contentContainerStyle={styles.message}>
+        <StateMessage
+          icon={CircleCheck}
+          title={t('identical.title')}
+          message={t('identical.message')}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -104,6 +106,7 @@ export function VersionContent(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   views: { marginHorizontal: space.lg, marginBottom: space.md },
+  message: { flexGrow: 1 },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

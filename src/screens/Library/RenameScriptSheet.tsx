@@ -20,7 +20,7 @@ export function RenameScriptSheet({
   return (
     <TitleSheet
       key={script.id}
-      heading={t('rename')}
+      heading={t('renameTitle')}
       label={t('titleLabel')}
       emptyMessage={t('titleEmpty')}
       initialValue={script.title}
