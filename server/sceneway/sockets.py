@@ -11,7 +11,7 @@ from sceneway.config import Settings
 logger = logging.getLogger(__name__)
 
 
-def refuse_connection(error: Exception) -> bool:
+def refuse_connection(error: BaseException) -> bool:
     """A client that gets no answer to `connect` waits forever; a refused one tries again."""
     logger.error("Refusing a socket connection.", exc_info=error)
     return False
