@@ -84,11 +84,13 @@ export function createNativeRecorder(): Recorder {
 
     async appendAudio(form, fieldName, path) {
       // The native networking layer reads the file; its bytes never enter JavaScript.
-      form.append(fieldName, {
+      const file = {
         uri: `file://${encodeURI(path)}`,
         name: 'memo.aac',
         type: 'audio/aac',
-      });
+      };
+      // The DOM's types, which tests are checked with, lack this form of a part.
+      form.append(fieldName, file as unknown as Blob);
     },
   };
 }
