@@ -110,7 +110,7 @@ test('a refused memo shows the reason and still plays', async ({
   await device.tapButton('Retry');
   await expect(getMemoRows(device)).toContainText('Failed · 2 tries left');
   await device.tapButton('Play');
-  await expect(getMemoRows(device)).toContainText(/0:0[1-9] \/ 0:/);
+  await expect(getMemoRows(device)).toContainText(/0:0[1-9]\s\/\s0:/);
 });
 
 test('another device receives, plays and deletes a memo', async ({
@@ -130,7 +130,7 @@ test('another device receives, plays and deletes a memo', async ({
 
   await waitForTranscript(tablet);
   await tablet.tapButton('Play');
-  await expect(getMemoRows(tablet)).toContainText(/0:0[1-9] \/ 0:/);
+  await expect(getMemoRows(tablet)).toContainText(/0:0[1-9]\s\/\s0:/);
   await tablet.tapButton('Show more');
   await tablet.tapButton('Delete memo');
   await tablet.tapButton('Delete');

@@ -7,7 +7,7 @@ export const memos = {
   empty:
     'Speak a scene or an idea. It records without a connection, and the transcript goes into your script with one tap.',
   memoTitle: '{{date}} · {{duration}}',
-  position: '{{position}} / {{duration}}',
+  position: '{{position}}\u00A0/\u00A0{{duration}}',
   statusWithDetail: '{{status}} · {{detail}}',
   quotedTranscript: '“{{transcript}}”',
   play: 'Play',
@@ -69,7 +69,7 @@ export const memos = {
   },
   pro: {
     title: 'Transcription is a Pro feature',
-    message: 'Your memos stay queued and go up when you upgrade.',
+    message: 'Your memos stay queued until you upgrade.',
   },
   permission: {
     title: 'The microphone is off',
