@@ -96,3 +96,13 @@ test('Backspace as an input event deletes a forcing mark', async ({
 
   await editor.expectText('Rain.\n\n');
 });
+
+test('a word composed between two elements leaves both intact', async ({
+  device,
+}) => {
+  const editor = await openNewScript(device, 'Dust falls.\n\nNILA\nGo.');
+  await editor.moveCaretAfter('falls.\n');
+  await editor.compose('Rain');
+  await editor.type(' starts.');
+  await editor.expectText('Dust falls.\n\nRain starts.\n\nNILA\nGo.');
+});

@@ -11,12 +11,7 @@ export {
 export { getLineLayout, isDualCue, type LineLayout } from './lineLayout';
 export { getElementText, parseScript, readScript } from './script';
 export { isPrintedElement } from './ScriptBuilder';
-export {
-  classifyLine,
-  CONTINUATION_LINE,
-  isUpperCase,
-  SCENE_PREFIX,
-} from './syntax';
+export { classifyLine, CONTINUATION_LINE, isUpperCase } from './syntax';
 export type * from './types';
 export { getCompletions, type Completion } from './completion';
 export { CompletionIndex, type Term } from './CompletionIndex';

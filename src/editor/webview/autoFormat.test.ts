@@ -81,6 +81,12 @@ describe('typing on the blank line between two elements', () => {
       '\nGo.',
       'Rain.\n\nGo.\n\nINT. A',
     ],
+    [
+      'makes no cue of capitals above',
+      'BANG!\n|\nDust.',
+      'Go.',
+      'BANG!\n\nGo.\n\nDust.',
+    ],
   ])('%s', (_, before, keys, expected) => {
     expect(new TestEditor(before).type(keys).text).toBe(expected);
   });

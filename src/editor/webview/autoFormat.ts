@@ -15,17 +15,21 @@ import type { TextRange } from '../protocol';
 import { caretLineField } from './caretElement';
 import { findRedundantCueMark } from './cueMark';
 import { getForcingMark } from './forcingMarks';
-import {
-  getCaretLine,
-  getContextBefore,
-  isBeforeText,
-  isInsideComment,
-} from './fountainState';
+import { getCaretLine, isBeforeText, isInsideComment } from './fountainState';
 
 /** Marks a follow-up edit, which joins the undo step that caused it. */
 export const autoFormatted = Annotation.define<true>();
 
-/** Returns the range that a keystroke or a suggestion added to one line. */
+/** False for most action and dialogue, so a key there is one transaction. */
+function canNeedFormatting(state: EditorState, line: FountainLine): boolean {
+  return (
+    isUpperCaseLine(state, line) ||
+    line.text.endsWith(CONTINUATION_LINE) ||
+    state.field(caretLineField).separatorContext !== null
+  );
+}
+
+/** Returns the range to format that a keystroke or a suggestion added to one line. */
 function getTypedRange(transaction: Transaction): TextRange | null {
   const { changes, startState, state } = transaction;
   const isTyped =
@@ -35,6 +39,9 @@ function getTypedRange(transaction: Transaction): TextRange | null {
     return null;
   }
   const line = getCaretLine(state);
+  if (!canNeedFormatting(state, line)) {
+    return null;
+  }
   if (
     line.type === 'sceneHeading' &&
     getCaretLine(startState).type !== line.type
@@ -120,10 +127,11 @@ function formatLineBreaks(state: EditorState, range: TextRange): ChangeSpec[] {
   if (fillsContinuationLine) {
     return [{ from: range.to, to: line.to }];
   }
-  if (!state.field(caretLineField).wasSeparator || !isBeforeText(state, line)) {
+  const { separatorContext } = state.field(caretLineField);
+  if (separatorContext === null || !isBeforeText(state, line)) {
     return [];
   }
-  const isAfterParagraph = getContextBefore(state, line) === 'paragraph';
+  const isAfterParagraph = separatorContext === 'paragraph';
   return [
     isAfterParagraph ? { from: line.from - 1, insert: '\n' } : [],
     { from: line.to + 1, insert: '\n' },

@@ -6,6 +6,7 @@ import {
   StateField,
   type Transaction,
 } from '@codemirror/state';
+import type { LineContext } from '../../fountain';
 import type { SwitchableElement } from '../protocol';
 import { getCaretLine, getContextBefore, isBeforeText } from './fountainState';
 
@@ -15,8 +16,8 @@ export interface CaretLineState {
   chosenElement: SwitchableElement | null;
   /** Whether the line was a cue when the caret arrived. */
   wasCue: boolean;
-  /** Whether the line was the blank one before an element when the caret arrived. */
-  wasSeparator: boolean;
+  /** What preceded the line, if it was the blank one before an element on arrival. */
+  separatorContext: LineContext | null;
   /** Reverts the latest run of type switches. Any other edit drops it. */
   reversal: { changes: ChangeSet; selection: EditorSelection } | null;
 }
@@ -26,10 +27,11 @@ export const chooseElement =
 
 function describeArrival(state: EditorState): CaretLineState {
   const line = getCaretLine(state);
+  const isSeparator = line.type === 'blank' && isBeforeText(state, line);
   return {
     chosenElement: null,
     wasCue: line.type === 'character',
-    wasSeparator: line.type === 'blank' && isBeforeText(state, line),
+    separatorContext: isSeparator ? getContextBefore(state, line) : null,
     reversal: null,
   };
 }
@@ -50,7 +52,7 @@ export const caretLineField = StateField.define<CaretLineState>({
     const { startState, state, effects, docChanged } = transaction;
     const choice = effects.find(effect => effect.is(chooseElement));
     if (choice) {
-      return { ...choice.value, wasCue: false, wasSeparator: false };
+      return { ...choice.value, wasCue: false, separatorContext: null };
     }
     const isHistoryStep =
       transaction.isUserEvent('undo') || transaction.isUserEvent('redo');

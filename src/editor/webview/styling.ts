@@ -28,7 +28,15 @@ function getSpanClass({ kind, bold, italic, underline }: LineSpan): string {
     .join(' ');
 }
 
-function decorateViewport({ state, viewport }: EditorView): DecorationSet {
+function createLineDecoration(className: string): Decoration {
+  return Decoration.line({ class: className, attributes: { dir: 'auto' } });
+}
+
+/** `lineDecorations` is a cache by class: CodeMirror compares identical ones faster. */
+function decorateViewport(
+  { state, viewport }: EditorView,
+  lineDecorations: Map<string, Decoration>,
+): DecorationSet {
   const script = state.field(fountainField);
   const firstLine = script.getLineAt(viewport.from);
   const ranges: Range<Decoration>[] = [];
@@ -40,12 +48,11 @@ function decorateViewport({ state, viewport }: EditorView): DecorationSet {
       line.type === 'character'
         ? isDualCue(line)
         : isDual && line.nextContext === 'speech';
-    ranges.push(
-      Decoration.line({
-        class: isDual ? `${line.type} dual` : line.type,
-        attributes: { dir: 'auto' },
-      }).range(line.from),
-    );
+    const className = isDual ? `${line.type} dual` : line.type;
+    const decoration =
+      lineDecorations.get(className) ?? createLineDecoration(className);
+    lineDecorations.set(className, decoration);
+    ranges.push(decoration.range(line.from));
     for (const span of isPlainLine(line) ? [] : getLineSpans(line)) {
       const spanClass = getSpanClass(span);
       if (spanClass !== '' && span.from < span.to) {
@@ -62,14 +69,17 @@ function decorateViewport({ state, viewport }: EditorView): DecorationSet {
 }
 
 const lineStyles = ViewPlugin.define(
-  view => ({
-    decorations: decorateViewport(view),
-    update(update: ViewUpdate) {
-      if (update.docChanged || update.viewportChanged) {
-        this.decorations = decorateViewport(update.view);
-      }
-    },
-  }),
+  view => {
+    const lineDecorations = new Map<string, Decoration>();
+    return {
+      decorations: decorateViewport(view, lineDecorations),
+      update(update: ViewUpdate) {
+        if (update.docChanged || update.viewportChanged) {
+          this.decorations = decorateViewport(update.view, lineDecorations);
+        }
+      },
+    };
+  },
   { decorations: plugin => plugin.decorations },
 );
 

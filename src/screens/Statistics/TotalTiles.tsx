@@ -35,7 +35,7 @@ export function TotalTiles({ statistics, pageCount }: Props): ReactElement {
               : t('statistics.number', { value })}
           </Text>
           <Text variant="footnote" color="mutedText">
-            {t(`statistics.${name}`)}
+            {t(`statistics.${name}`, { count: value ?? 0 })}
           </Text>
         </Card>
       ))}
@@ -45,5 +45,5 @@ export function TotalTiles({ statistics, pageCount }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { minWidth: '45%', flexGrow: 1, paddingVertical: space.md },
+  tile: { flexBasis: '45%', flexGrow: 1, paddingVertical: space.md },
 });

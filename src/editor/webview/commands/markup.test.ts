@@ -22,6 +22,10 @@ test.each([
   ['bold', '|INT. MILL #1#|', 'INT. **|MILL|** #1#'],
   ['bold', '|CUT TO:|', '>**|CUT TO:|**'],
   ['italic', '|@மீனா\n(low)|', '@*|மீனா*\n(*low|*)'],
+  ['italic', '**one |**', '**one *|***'],
+  ['boneyard', '/*a\n\nb|c\nd*/', 'a\n\nb|c\nd'],
+  ['note', '|INT. A|', '[[|INT. A|]]'],
+  ['bold', '|.THE MILL|', '.THE **|MILL|**'],
 ] as const)('%s turns %j into %j', (markup, before, expected) => {
   const editor = new TestEditor(before);
   editor.run(state => toggleMarkup(state, markup));

@@ -3,21 +3,11 @@ import { type EditorState, type TransactionSpec } from '@codemirror/state';
 import {
   type FountainLine,
   getLineLayout,
-  getLineSpans,
-  type LineSpan,
   preserveLineTypes,
-  SCENE_PREFIX,
 } from '../../../fountain';
 import type { InlineMarkup, TextRange } from '../../protocol';
-import { fountainField, getCaretLine } from '../fountainState';
-
-const DELIMITERS: Record<InlineMarkup, readonly [string, string]> = {
-  bold: ['**', '**'],
-  italic: ['*', '*'],
-  underline: ['_', '_'],
-  note: ['[[', ']]'],
-  boneyard: ['/*', '*/'],
-};
+import { fountainField } from '../fountainState';
+import { DELIMITERS, findWrappedText, isComment } from './wrappedText';
 
 const WORD = /[\p{L}\p{M}\p{N}\u200c\u200d'’]+/gu;
 
@@ -26,10 +16,8 @@ function getMarkableRange(line: FountainLine): TextRange {
   const { content } = getLineLayout(line);
   const text = line.text.slice(content.from, content.to);
   const bracketLength = line.type === 'parenthetical' ? 1 : 0;
-  const prefixLength =
-    line.type === 'sceneHeading'
-      ? (SCENE_PREFIX.exec(text)?.[0].length ?? 0)
-      : 0;
+  // A heading must start with a letter or a digit.
+  const prefixLength = line.type === 'sceneHeading' ? text.search(/\s|$/) : 0;
   return {
     from: line.from + content.from + bracketLength + prefixLength,
     to: line.from + content.to - bracketLength,
@@ -37,11 +25,15 @@ function getMarkableRange(line: FountainLine): TextRange {
 }
 
 /** Emphasis stays within a line, and its markers must touch the text. */
-function splitIntoLines(state: EditorState, range: TextRange): TextRange[] {
+function splitIntoLines(
+  state: EditorState,
+  range: TextRange,
+  markup: InlineMarkup,
+): TextRange[] {
   const ranges: TextRange[] = [];
   state.field(fountainField).forEachLine(
     line => {
-      const markable = getMarkableRange(line);
+      const markable = markup === 'note' ? line : getMarkableRange(line);
       const start = Math.max(range.from, markable.from);
       const text = state.sliceDoc(start, Math.min(range.to, markable.to));
       const from = start + text.length - text.trimStart().length;
@@ -55,49 +47,6 @@ function splitIntoLines(state: EditorState, range: TextRange): TextRange[] {
   return ranges;
 }
 
-function isWrapped(
-  state: EditorState,
-  { from, to }: TextRange,
-  markup: InlineMarkup,
-): boolean {
-  const [opening, closing] = DELIMITERS[markup];
-  const before = state.sliceDoc(Math.max(0, from - 3), from);
-  const isBoldOnly = before.endsWith('**') && before !== '***';
-  return (
-    before.endsWith(opening) &&
-    state.sliceDoc(to, to + closing.length) === closing &&
-    !(markup === 'italic' && isBoldOnly)
-  );
-}
-
-/** Returns the text between the markers of `markup` that `range` lies in or covers. */
-function findWrappedText(
-  state: EditorState,
-  range: TextRange,
-  markup: InlineMarkup,
-): TextRange | undefined {
-  const [opening, closing] = DELIMITERS[markup];
-  const getText = (span: LineSpan): TextRange =>
-    span.kind === markup
-      ? { from: span.from + opening.length, to: span.to - closing.length }
-      : span;
-  const enclosingTexts = getLineSpans(getCaretLine(state))
-    .filter(span =>
-      markup === 'note' || markup === 'boneyard'
-        ? span.kind === markup
-        : span[markup],
-    )
-    .map(getText)
-    .filter(({ from, to }) => from <= range.from && range.to <= to);
-  const innerText = {
-    from: range.from + opening.length,
-    to: range.to - closing.length,
-  };
-  return [range, innerText, ...enclosingTexts].find(
-    text => text.from <= text.to && isWrapped(state, text, markup),
-  );
-}
-
 /** A keyboard adds a space after a word, and a closing marker must precede it. */
 function stepOverClosing(
   state: EditorState,
@@ -107,7 +56,13 @@ function stepOverClosing(
   const before = state.sliceDoc(state.doc.lineAt(offset).from, offset);
   const text = before.trimEnd();
   const end = offset + closing.length;
-  if (state.sliceDoc(offset, end) !== closing || !/[^*_[]$/.test(text)) {
+  const isBoldClosing =
+    closing === '*' && /^\*\*(?!\*)/.test(state.sliceDoc(offset, offset + 3));
+  if (
+    state.sliceDoc(offset, end) !== closing ||
+    isBoldClosing ||
+    !/[^*_[]$/.test(text)
+  ) {
     return null;
   }
   const spaces = before.slice(text.length);
@@ -154,10 +109,9 @@ function wrapRanges(
       { from: range.to, insert: closing },
     ]),
   );
-  const changes =
-    markup === 'note' || markup === 'boneyard'
-      ? markers
-      : preserveLineTypes(state.field(fountainField), markers);
+  const changes = isComment(markup)
+    ? markers
+    : preserveLineTypes(state.field(fountainField), markers);
   if (state.selection.main.empty) {
     return { changes };
   }
@@ -194,7 +148,8 @@ function planMarkup(state: EditorState, markup: InlineMarkup): TransactionSpec {
       selection: { anchor: from + opening.length },
     };
   }
-  const ranges = markup === 'boneyard' ? [range] : splitIntoLines(state, range);
+  const ranges =
+    markup === 'boneyard' ? [range] : splitIntoLines(state, range, markup);
   return wrapRanges(state, ranges, markup);
 }
 
