@@ -10,6 +10,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  View,
   useWindowDimensions,
 } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -124,6 +125,8 @@ function OverlayModal({
       backdropTransitionInTiming={ENTER_DURATION_MS}
       backdropTransitionOutTiming={EXIT_DURATION_MS}
       backdropOpacity={BACKDROP_OPACITY}
+      // The default backdrop is a touchable, which is a screen reader stop with no label.
+      customBackdrop={<View style={styles.backdrop} />}
       deviceWidth={width}
       // An edge-to-edge Android window is taller than the reported height.
       deviceHeight={height + insets.top + insets.bottom}
@@ -140,7 +143,7 @@ function OverlayModal({
       >
         <Pressable
           accessible={false}
-          focusable={false}
+          tabIndex={-1}
           testID="overlay-backdrop"
           onPress={onClose}
           style={StyleSheet.absoluteFill}
@@ -159,6 +162,7 @@ function OverlayModal({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: '#000000' },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { alignItems: 'center', justifyContent: 'flex-end' },
   center: { alignItems: 'center', justifyContent: 'center' },

@@ -8,8 +8,8 @@ export const beats = {
   undo: { move: 'Undo move', delete: 'Undo delete' },
   undone: { move: 'Move undone', delete: 'Card restored' },
   damaged:
-    'Some cards couldn’t be read from this phone. Earlier versions in History still have them.',
-  openHistory: 'History',
+    'Some cards couldn’t be read from this phone. The version history still has them.',
+  openHistory: 'Version history',
   kinds: { act: 'Act', chapter: 'Chapter', scene: 'Scene' },
   colors: {
     green: 'Green',
@@ -68,7 +68,7 @@ export const beats = {
     titleTooLong: 'A title can have up to {{max}} characters.',
     noteTooLong: 'A note can have up to {{max, number}} characters.',
     discardTitle: 'Discard changes?',
-    discardMessage: 'What you changed on this card has not been saved.',
+    discardMessage: 'Your changes to this card haven’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
