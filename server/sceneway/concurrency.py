@@ -14,7 +14,7 @@ def is_gevent_active() -> bool:
 
 
 def run_blocking(function: Callable[[], Result]) -> Result:
-    """Run CPU-bound native code without stalling the process's other requests."""
+    """Run CPU-bound code without stalling the process's other requests."""
     if is_gevent_active():
         return gevent.get_hub().threadpool.apply(function)
     return function()

@@ -12,6 +12,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Literal
 
+from sceneway.concurrency import run_blocking
 from sceneway.sync.lines import Line, join_lines
 
 Resolution = Literal["mine", "theirs"]
@@ -50,10 +51,17 @@ class Merge:
 
 def merge_lines(base_lines: list[str], mine: list[Line], theirs: list[Line]) -> Merge:
     """Merge the changes of both sides. With no `base_lines`, every difference is a conflict."""
-    base = [Line(index, text) for index, text in enumerate(base_lines)]
+    base = run_blocking(lambda: [Line(index, text) for index, text in enumerate(base_lines)])
     if mine == base or join_lines(mine) == join_lines(theirs):
         return Merge(theirs, [])
-    output = _run_merge_file({"mine": mine, "base": base, "theirs": theirs})
+    sides = {"mine": mine, "base": base, "theirs": theirs}
+    files = run_blocking(lambda: {name: _format_lines(lines) for name, lines in sides.items()})
+    # gevent waits for a child process on the main thread only.
+    output = _run_merge_file(files)
+    return run_blocking(lambda: _parse_merge(output))
+
+
+def _parse_merge(output: str) -> Merge:
     leading, *parts = [_parse_lines(part) for part in _CONFLICT_MARKER.split(output)]
     conflicts: list[Conflict] = []
     for index in range(0, len(parts), 3):
@@ -76,10 +84,10 @@ def _parse_lines(output: str) -> list[Line]:
     return [Line(int(origin) if origin else None, text) for origin, text in matches]
 
 
-def _run_merge_file(files: dict[str, list[Line]]) -> str:
+def _run_merge_file(files: dict[str, str]) -> str:
     with TemporaryDirectory(prefix="sceneway-merge-") as directory:
-        for file_name, lines in files.items():
-            Path(directory, file_name).write_bytes(_format_lines(lines).encode())
+        for file_name, content in files.items():
+            Path(directory, file_name).write_bytes(content.encode())
         process = subprocess.run(
             ["git", "merge-file", "--stdout", *files],
             cwd=directory,

@@ -26,7 +26,8 @@ class InvalidPatchError(ValueError):
 
 
 def count_code_units(text: str) -> int:
-    return len(text.encode(_ENCODING)) // _UNIT_SIZE
+    # CPython encodes "utf-16", which adds a byte order mark, without a codec lookup.
+    return len(text.encode("utf-16")) // _UNIT_SIZE - 1
 
 
 def is_too_long(text: str) -> bool:

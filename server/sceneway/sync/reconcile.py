@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from sceneway.concurrency import run_blocking
 from sceneway.sync.lines import Line, compute_patch, join_lines, split_lines, trace_lines
 from sceneway.sync.merge import Merge, Resolution, merge_lines
 from sceneway.sync.patches import Patch, is_too_long
@@ -35,15 +36,19 @@ class Reconciliation:
         lines = self.merge.select_lines(resolution)
         return MergedText(
             text=self._join_side(resolution),
-            patch_from_mine=compute_patch(self._mine, lines),
-            patch_from_theirs=compute_patch(self._theirs, lines),
+            patch_from_mine=run_blocking(lambda: compute_patch(self._mine, lines)),
+            patch_from_theirs=run_blocking(lambda: compute_patch(self._theirs, lines)),
         )
 
     def _merge_sides(self, base: str | None, mine: Side, theirs: Side) -> None:
         base_lines = [] if base is None else split_lines(base)
-        self._mine: list[Line] = trace_lines(base_lines, mine.text, mine.patches)
-        self._theirs: list[Line] = trace_lines(base_lines, theirs.text, theirs.patches)
+        self._mine: list[Line] = _trace_side(base_lines, mine)
+        self._theirs: list[Line] = _trace_side(base_lines, theirs)
         self.merge: Merge = merge_lines(base_lines, self._mine, self._theirs)
 
     def _join_side(self, resolution: Resolution) -> str:
         return join_lines(self.merge.select_lines(resolution)).removesuffix("\n")
+
+
+def _trace_side(base_lines: list[str], side: Side) -> list[Line]:
+    return run_blocking(lambda: trace_lines(base_lines, side.text, side.patches))

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sceneway.clock import get_current_time
+from sceneway.concurrency import run_blocking
 from sceneway.errors import ApiError
 from sceneway.sync.models import ChangeFeed, Revision, Script
 from sceneway.sync.patches import (
@@ -53,7 +54,11 @@ def list_patches(session: Session, script: Script, start: int, end: int) -> list
 def build_text(session: Session, script: Script, version: int) -> str:
     """Return the text at a version for which `has_version` holds."""
     patches = list_patches(session, script, script.checkpoint_version, version)
-    return apply_patches(script.checkpoint_text, patches)
+    checkpoint_text = script.checkpoint_text
+    if len(patches) > CHECKPOINT_INTERVAL:
+        # Each patch copies the text, and a base can be thousands of versions old.
+        return run_blocking(lambda: apply_patches(checkpoint_text, patches))
+    return apply_patches(checkpoint_text, patches)
 
 
 def find_version_with_text(session: Session, script: Script, text: str) -> int | None:
