@@ -132,3 +132,20 @@ test('a server that never answers times out as a NetworkError', async () => {
 
   expect(await outcome).toBeInstanceOf(NetworkError);
 });
+
+test('a transfer that timed out has twice the time on its retry', async () => {
+  jest.useFakeTimers();
+  server.handlers['/sync/pull'] = ({ signal }) =>
+    new Promise((resolve, reject) => {
+      signal.addEventListener('abort', reject);
+      setTimeout(() => resolve(Response.json({ version: 1 })), 200_000);
+    });
+
+  const retry = unwrap(api.http.GET('/sync/pull')).then(
+    () => 'no timeout',
+    () => unwrap(api.http.GET('/sync/pull')),
+  );
+  await jest.advanceTimersByTimeAsync(320_000);
+
+  expect(await retry).toEqual({ version: 1 });
+});

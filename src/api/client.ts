@@ -33,6 +33,7 @@ interface Options {
 // Android's HTTP client has no timeout of its own.
 const INTERACTIVE_TIMEOUT_MS = 20_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
+const MAX_TRANSFER_TIMEOUT_MS = 480_000;
 
 /** Returns the response's data, or throws an `ApiError`. */
 export async function unwrap<Data>(
@@ -60,6 +61,11 @@ export function createApiClient({
 }: Options): ApiClient {
   const http = createClient<paths>({ baseUrl, fetch: dispatchRequest });
   let pendingRefresh: Promise<void> | null = null;
+  /**
+   * By URL. A timeout doubles the next one, or a long script could never cross
+   * a slow connection.
+   */
+  const transferTimeouts = new Map<string, number>();
 
   function isUnder(request: Request, path: string): boolean {
     return request.url.startsWith(baseUrl.replace(/\/$/, '') + path);
@@ -70,18 +76,24 @@ export function createApiClient({
       isUnder(request, '/auth/') || isUnder(request, '/account');
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const timer = setTimeout(
-      abort,
-      isInteractive ? INTERACTIVE_TIMEOUT_MS : TRANSFER_TIMEOUT_MS,
-    );
+    const timeoutMs = isInteractive
+      ? INTERACTIVE_TIMEOUT_MS
+      : (transferTimeouts.get(request.url) ?? TRANSFER_TIMEOUT_MS);
+    const timer = setTimeout(() => {
+      const nextTimeoutMs = Math.min(timeoutMs * 2, MAX_TRANSFER_TIMEOUT_MS);
+      transferTimeouts.set(request.url, nextTimeoutMs);
+      abort();
+    }, timeoutMs);
     request.signal?.addEventListener('abort', abort);
     if (request.signal?.aborted) {
       abort();
     }
     try {
-      return await fetch(
+      const response = await fetch(
         new Request(request.clone(), { signal: controller.signal }),
       );
+      transferTimeouts.delete(request.url);
+      return response;
     } catch (error) {
       throw new NetworkError(error);
     } finally {
