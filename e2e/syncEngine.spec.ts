@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test';
 import { updateProfile } from './support/accounts';
 import { type HeadlessDevice, sendRequest } from './sync/HeadlessDevice';
 import {
+  createChangedParticipant,
   launchHeadlessDevice,
   shareScript,
   syncInTurn,
@@ -140,6 +141,48 @@ test('a damaged outbox leads to a conflict, not to a lost edit', async () => {
   expect(await deviceA.readText(scriptId)).toBe(`${TEXT} Four.`);
 });
 
+test('a NUL in the text does not stop the script from syncing', async () => {
+  const { scriptId, deviceA, deviceB } = await shareScript('One.');
+  await deviceA.append(scriptId, ' Two\0.');
+
+  await syncInTurn(deviceA, deviceB);
+
+  expect(await deviceB.readText(scriptId)).toBe('One. Two.');
+});
+
+test('a request on a lost connection does not delay the sync on reconnect', async () => {
+  const { scriptId, deviceA } = await shareScript(TEXT);
+  await deviceA.append(scriptId, ' Four.');
+  deviceA.interceptNextPush(
+    ({ signal }) =>
+      new Promise((_resolve, reject) => {
+        signal.addEventListener('abort', reject);
+        deviceA.engine.setOnline(false);
+      }),
+  );
+  await deviceA.sync();
+
+  expect(await deviceA.sync()).toBe('synced');
+});
+
+test('a damaged script with no base does not hold up the pull', async () => {
+  const { scriptId, deviceA, deviceB } = await shareScript(TEXT);
+  for (const key of deviceB.entries.keys()) {
+    if (key.endsWith(`${scriptId}/base`) || key.endsWith('/text/manifest')) {
+      deviceB.entries.set(key, 'damaged');
+    }
+  }
+  await deviceB.launch();
+  await deviceA.append(scriptId, ' Four.');
+  await deviceA.sync();
+  const { id } = deviceA.storage.createScript({ title: 'New', text: 'Five.' });
+  await deviceA.sync();
+
+  await deviceB.sync();
+
+  expect(await deviceB.readText(id)).toBe('Five.');
+});
+
 test('one failing script does not hold up another', async () => {
   const { scriptId, deviceA } = await shareScript(TEXT);
   await deviceA.append(scriptId, ' Four.');
@@ -193,6 +236,29 @@ test('an edit brings back a script that another device deleted', async () => {
   ]);
 });
 
+test('a participant’s change brings back a script that another device deleted', async () => {
+  const { scriptId, deviceA, deviceB } = await shareScript(TEXT);
+  deviceA.storage.deleteScript(scriptId);
+  deviceB.engine.registerParticipant(createChangedParticipant());
+
+  await syncInTurn(deviceA, deviceB, deviceA);
+
+  expect(await deviceA.readLibrary()).toMatchObject([{ isDeleted: false }]);
+});
+
+test('a script that is restored, edited and deleted again stays deleted', async () => {
+  const { scriptId, deviceA } = await shareScript(TEXT);
+  deviceA.storage.deleteScript(scriptId);
+  await deviceA.sync();
+  deviceA.storage.restoreScript(scriptId);
+  await deviceA.append(scriptId, ' Four.');
+  deviceA.storage.deleteScript(scriptId);
+
+  await deviceA.sync();
+
+  expect(await deviceA.readLibrary()).toMatchObject([{ isDeleted: true }]);
+});
+
 test('a script deleted forever while offline is deleted on the other device', async () => {
   const { scriptId, deviceA, deviceB } = await shareScript(TEXT);
   deviceA.storage.deleteScript(scriptId);
@@ -234,6 +300,19 @@ test('the choice decides only the conflicting passage', async () => {
   });
 });
 
+test('the conflict copy arrives when the choice leaves the server’s text unchanged', async () => {
+  const { scriptId, deviceA, deviceB } = await shareScript('One');
+  await deviceA.append(scriptId, ' A');
+  await deviceB.append(scriptId, ' B');
+  await syncInTurn(deviceA, deviceB);
+
+  deviceB.engine.resolveConflict(scriptId, 'theirs');
+  await deviceB.sync();
+
+  const texts = (await deviceB.readLibrary()).map(script => script.text);
+  expect(texts.sort()).toEqual(['One A', 'One B']);
+});
+
 test('a 402 stops further requests', async () => {
   const { account, scriptId, deviceA } = await shareScript(TEXT);
   await updateProfile(account, { tier: 'free' });
@@ -273,4 +352,22 @@ test('a new device pulls a library of several pages', async () => {
 
   expect(paths).toEqual(['/sync/pull', '/sync/pull']);
   expect(await device.readLibrary()).toEqual(await author.readLibrary());
+});
+
+test('a pulled script shows as synced while later pages are loading', async () => {
+  const { account, scriptId, author } = await uploadScript(
+    'A\n'.repeat(500_000),
+  );
+  author.storage.createScript({ title: 'Second page' });
+  await author.sync();
+  const device = await launchHeadlessDevice(account);
+  const badges: unknown[] = [];
+  device.transport = request => {
+    badges.push(device.storage.getScript(scriptId)?.syncState);
+    return sendRequest(request);
+  };
+
+  await device.sync();
+
+  expect(badges).toEqual([undefined, 'synced']);
 });

@@ -5,7 +5,11 @@ import { serverDirectory } from '../dev/stack/paths';
 import { findPython } from '../dev/stack/python';
 import { type Stack, startStack } from '../dev/stack/startStack';
 import { runSql } from './support/database';
-import { shareScript, syncInTurn } from './sync/scenarios';
+import {
+  createChangedParticipant,
+  shareScript,
+  syncInTurn,
+} from './sync/scenarios';
 
 const SYNC_TABLES = [
   'change_feeds',
@@ -63,6 +67,23 @@ test('an edit to a purged script uploads it again', async () => {
 
   expect(await deviceA.readLibrary()).toMatchObject([
     { isDeleted: false, text: 'One. Two.' },
+  ]);
+});
+
+test('a participant’s change to a purged script uploads it again', async () => {
+  const { scriptId, deviceA, deviceB } = await shareScript(
+    'One.',
+    stack.apiUrl,
+  );
+  deviceA.storage.deleteScript(scriptId);
+  await deviceA.sync();
+  deviceB.engine.registerParticipant(createChangedParticipant());
+  purgeDeletedScripts();
+
+  await syncInTurn(deviceB, deviceA);
+
+  expect(await deviceA.readLibrary()).toMatchObject([
+    { isDeleted: false, text: 'One.' },
   ]);
 });
 

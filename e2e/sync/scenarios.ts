@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import type { SyncParticipant } from '../../src/sync/types';
 import { type Account, createAccount, getApiUrl } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { ScriptEditor } from '../support/editor';
@@ -46,6 +47,19 @@ export async function syncInTurn(...devices: HeadlessDevice[]): Promise<void> {
   for (const device of devices) {
     await device.sync();
   }
+}
+
+/** Returns a participant that has one change to send. */
+export function createChangedParticipant(): SyncParticipant {
+  let hasChange = true;
+  return {
+    name: 'cards',
+    applyPull: () => undefined,
+    hasUnsyncedChanges: () => hasChange,
+    async push() {
+      hasChange = false;
+    },
+  };
 }
 
 export function getScriptRow({ page }: Device, title = TITLE): Locator {

@@ -7,7 +7,7 @@ import {
 } from '@codemirror/state';
 
 /** NUL and lone surrogates, which neither UTF-8 nor PostgreSQL can hold. */
-const INVALID_CODE_UNITS = /[\0\p{Cs}]/gu;
+export const INVALID_CODE_UNITS = /[\0\p{Cs}]/gu;
 
 /** Replaces a transaction that would have passed the length limit. */
 export const lengthLimitReached = StateEffect.define<null>();

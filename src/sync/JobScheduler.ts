@@ -78,6 +78,11 @@ export class JobScheduler {
     this.timers.clear();
   }
 
+  /** The next failure of each job waits the shortest delay again. */
+  clearFailures(): void {
+    this.failureCounts.clear();
+  }
+
   /** Drops the failures of jobs that are no longer outstanding. */
   retainFailures(keys: ReadonlySet<string>): void {
     for (const key of this.failureCounts.keys()) {

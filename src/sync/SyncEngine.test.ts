@@ -1,12 +1,14 @@
 import { ChangeSet } from '@codemirror/state';
 import { createMemoryFiles } from '../../dev/standIns/memoryFiles';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
-import { NetworkError } from '../api/errors';
+import { ApiError, NetworkError } from '../api/errors';
 import { openStorage } from '../storage/openStorage';
 import { SyncEngine } from './SyncEngine';
 import type { PullResponse, PushRequest, SyncParticipant } from './types';
 
 const EMPTY_PAGE = { version: 0, epoch: 'e', hasMore: false, scripts: [] };
+
+let runningEngine: SyncEngine;
 
 /** The protocol itself is tested against the real server, in e2e/. */
 async function startEngine(participant?: SyncParticipant) {
@@ -17,14 +19,16 @@ async function startEngine(participant?: SyncParticipant) {
   });
   const server = {
     isReachable: true,
+    pull: async (): Promise<Partial<PullResponse>> => EMPTY_PAGE,
     pushes: [] as { time: number; request: PushRequest }[],
   };
   const engine = new SyncEngine({
     storage,
     onError: () => undefined,
     api: {
-      pull: async () => EMPTY_PAGE as Partial<PullResponse> as PullResponse,
+      pull: () => server.pull() as Promise<PullResponse>,
       fetchScript: async () => null,
+      abortRequests: () => undefined,
       async push(request) {
         server.pushes.push({ time: Date.now(), request });
         if (!server.isReachable) {
@@ -49,6 +53,7 @@ async function startEngine(participant?: SyncParticipant) {
   const { document } = await storage.openDocument(id);
   engine.setEnabled(true);
   engine.start();
+  runningEngine = engine;
   await engine.waitUntilIdle();
   server.pushes = [];
 
@@ -57,6 +62,7 @@ async function startEngine(participant?: SyncParticipant) {
     engine,
     server,
     id,
+    getStatus: () => engine.store.getState().status,
     getBadge: () => storage.getScript(id)?.syncState,
     type(insert: string) {
       const { length } = document.getText();
@@ -68,8 +74,15 @@ async function startEngine(participant?: SyncParticipant) {
   };
 }
 
+function waitForever(): Promise<never> {
+  return new Promise(() => undefined);
+}
+
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  runningEngine.stop();
+  jest.useRealTimers();
+});
 
 test('the badge leaves synced with the keystroke and returns with the answer', async () => {
   const { type, getBadge } = await startEngine();
@@ -125,6 +138,69 @@ test('reconnecting skips the backoff', async () => {
 
   engine.setOnline(true);
   await engine.waitUntilIdle();
+
+  expect(getBadge()).toBe('synced');
+});
+
+test('the backoff starts again from 2 s after reconnecting', async () => {
+  const { engine, server, type, getBadge } = await startEngine();
+  server.isReachable = false;
+  type('a');
+  await jest.advanceTimersByTimeAsync(600_000);
+  engine.setOnline(true);
+  await engine.waitUntilIdle();
+  server.isReachable = true;
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(getBadge()).toBe('synced');
+});
+
+test('reconnecting does not report the failure of the lost connection', async () => {
+  const { engine, server, type, getStatus } = await startEngine();
+  server.isReachable = false;
+  type('a');
+  await jest.advanceTimersByTimeAsync(1000);
+  engine.setOnline(false);
+
+  engine.setOnline(true);
+
+  expect(getStatus()).toBe('syncing');
+});
+
+test.each([
+  ['renewing', engine => engine.setEnabled(true)],
+  ['Sync now', engine => engine.syncNow()],
+])('%s does not report an earlier 402 as a failure', async (_name, resume) => {
+  const { engine, server, getStatus } = await startEngine();
+  const body = { code: 'pro_required', message: 'Pro is required.' };
+  server.pull = () => Promise.reject(new ApiError(402, body));
+  await engine.syncNow();
+
+  resume(engine);
+
+  expect(getStatus()).toBe('syncing');
+});
+
+test('the status is not synced until the pull after a reconnect has ended', async () => {
+  const { engine, server, getStatus } = await startEngine();
+  engine.setOnline(false);
+  server.pull = waitForever;
+
+  engine.setOnline(true);
+
+  expect(getStatus()).toBe('syncing');
+});
+
+test('the retry of a failed pull does not hold up a push', async () => {
+  const { engine, server, type, getBadge } = await startEngine();
+  server.pull = () => Promise.reject(new NetworkError());
+  await engine.syncNow();
+  server.pull = waitForever;
+  await jest.advanceTimersByTimeAsync(2000);
+
+  type('a');
+  await jest.advanceTimersByTimeAsync(1000);
 
   expect(getBadge()).toBe('synced');
 });

@@ -57,6 +57,8 @@ export class SyncEngine {
   private isPaymentRequired = false;
   private isOnline = true;
   private isPullDue = true;
+  /** Whether a pull has reached the last page since `retryNow`. */
+  private hasPulled = false;
   /** The highest change version that the server has reported. */
   private announcedVersion = 0;
 
@@ -71,6 +73,7 @@ export class SyncEngine {
         this.context.records.skipOwnChange(version);
         this.announcedVersion = Math.max(this.announcedVersion, version);
       },
+      requestPull: () => this.requestPull(),
     };
     this.scheduler = new JobScheduler({
       onSettled: () => this.update(),
@@ -112,11 +115,17 @@ export class SyncEngine {
 
   setEnabled(isEnabled: boolean): void {
     this.isEnabled = isEnabled;
+    this.scheduler.clearFailures();
     this.retryNow();
   }
 
+  /** A request on a lost connection would hold its job until the timeout. */
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
+    if (!isOnline) {
+      this.context.api.abortRequests();
+    }
+    this.scheduler.clearFailures();
     this.retryNow();
   }
 
@@ -179,7 +188,11 @@ export class SyncEngine {
   }
 
   private retryNow(): void {
-    this.isPaymentRequired = false;
+    if (this.isPaymentRequired) {
+      this.isPaymentRequired = false;
+      this.scheduler.clearFailures();
+    }
+    this.hasPulled = false;
     this.scheduler.cancelDelays();
     this.requestPull();
   }
@@ -226,8 +239,9 @@ export class SyncEngine {
   }
 
   /**
-   * A pull goes first, because it is what detects a restored server. An
-   * announced change waits for running pushes, since it may be one of them.
+   * A pull goes first, because it is what detects a restored server, unless it
+   * is a retry. An announced change waits for running pushes, since it may be
+   * one of them.
    */
   private startJobs(pushJobs: Job[]): void {
     const { scheduler, context } = this;
@@ -237,7 +251,7 @@ export class SyncEngine {
     if (this.isPullDue) {
       scheduler.startJobs([{ key: PULL_JOB, run: () => this.pull() }]);
     }
-    if (!scheduler.isRunning(PULL_JOB)) {
+    if (!scheduler.isRunning(PULL_JOB) || scheduler.hasFailed(PULL_JOB)) {
       scheduler.startJobs(pushJobs);
     }
   }
@@ -252,6 +266,7 @@ export class SyncEngine {
     this.announcedVersion = 0;
     try {
       await pullChanges(this.context);
+      this.hasPulled = true;
     } catch (error) {
       this.isPullDue = true;
       throw error;
@@ -268,8 +283,7 @@ export class SyncEngine {
     if (this.scheduler.hasFailures) {
       return 'failed';
     }
-    const hasPulled = this.context.records.cursor.epoch !== null;
-    if (pushJobs.length > 0 || !hasPulled) {
+    if (pushJobs.length > 0 || !this.hasPulled) {
       return 'syncing';
     }
     return hasConflict ? 'conflict' : 'synced';

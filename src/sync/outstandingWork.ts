@@ -15,6 +15,11 @@ interface BadgeInputs {
   hasFailed(job: PushJob): boolean;
 }
 
+interface ScriptJobState {
+  hasJob: boolean;
+  hasFailedJob: boolean;
+}
+
 export function getPushJobKey(
   scriptId: string,
   participant?: SyncParticipant,
@@ -80,20 +85,30 @@ export function listConflicts({
   );
 }
 
-export function updateBadges(context: SyncContext, inputs: BadgeInputs): void {
-  for (const { id, syncState } of context.storage.listScripts()) {
-    const state = getSyncState(id, context.records.get(id), inputs);
+export function updateBadges(
+  { storage, records }: SyncContext,
+  { status, pushJobs, hasFailed }: BadgeInputs,
+): void {
+  const pendingIds = new Set(pushJobs.map(job => job.scriptId));
+  const failedIds = new Set(
+    pushJobs.filter(hasFailed).map(job => job.scriptId),
+  );
+  for (const { id, syncState } of storage.listScripts()) {
+    const state = getSyncState(status, records.get(id), {
+      hasJob: pendingIds.has(id),
+      hasFailedJob: failedIds.has(id),
+    });
     if (state !== syncState) {
-      context.storage.updateMetadata(id, { syncState: state });
+      storage.updateMetadata(id, { syncState: state });
     }
   }
 }
 
 /** Changes that cannot be sent now are `local`, not `syncing`. */
 function getSyncState(
-  scriptId: string,
+  status: SyncStatus,
   tracked: TrackedScript | undefined,
-  { status, pushJobs, hasFailed }: BadgeInputs,
+  { hasJob, hasFailedJob }: ScriptJobState,
 ): SyncState {
   if (status === 'disabled') {
     return 'local';
@@ -101,11 +116,10 @@ function getSyncState(
   if (tracked?.isAwaitingChoice) {
     return 'conflict';
   }
-  const jobs = pushJobs.filter(job => job.scriptId === scriptId);
-  if (jobs.length === 0) {
+  if (!hasJob) {
     return tracked ? 'synced' : 'local';
   }
-  return status === 'offline' || jobs.some(hasFailed) ? 'local' : 'syncing';
+  return status === 'offline' || hasFailedJob ? 'local' : 'syncing';
 }
 
 /** A script that was deleted before it ever synced is not uploaded. */

@@ -7,6 +7,8 @@ import {
   applyRemoteTitle,
   createRemoteScript,
   downloadScript,
+  hasParticipantChanges,
+  isScriptDeleted,
   markParticipantsUnsynced,
 } from './remoteScripts';
 import type { TrackedScript } from './TrackedScript';
@@ -54,12 +56,28 @@ async function applyPulledScript(
   } else if (!storage.getScript(pulled.id)) {
     await addScript(context, pulled);
   } else if (!pulled.deleted) {
-    // The local text has no known base, so the server compares the two.
-    await storage.withDocument(pulled.id, document => {
-      if (!records.get(pulled.id)) {
+    await trackUnknownBase(context, pulled.id);
+  }
+}
+
+/**
+ * Makes the script upload whole, so that the server compares the two texts. A
+ * damaged text does so after its repair, and must not hold up the pull.
+ */
+async function trackUnknownBase(
+  context: SyncContext,
+  scriptId: string,
+): Promise<void> {
+  try {
+    await context.storage.withDocument(scriptId, document => {
+      if (!context.records.get(scriptId)) {
         trackNewScript(context, document);
       }
     });
+  } catch (error) {
+    if (!(error instanceof DamagedDataError)) {
+      throw error;
+    }
   }
 }
 
@@ -81,7 +99,14 @@ async function applyPurge(
 ): Promise<void> {
   const { storage, records } = context;
   const tracked = records.get(scriptId);
-  if (tracked && hasNoLocalChanges(context, scriptId, tracked)) {
+  const wouldHideEdits =
+    !isScriptDeleted(storage, scriptId) &&
+    hasParticipantChanges(context, scriptId);
+  if (
+    tracked &&
+    hasNoLocalChanges(context, scriptId, tracked) &&
+    !wouldHideEdits
+  ) {
     applyRemoteDeletion(storage, scriptId, true);
     records.forget(scriptId);
     await markParticipantsUnsynced(context, scriptId);
@@ -141,7 +166,10 @@ async function fastForward(
       document.applyChanges(changes, 'remote');
     }
     applyRemoteTitle(storage, id, title);
-    applyRemoteDeletion(storage, id, isDeleted);
+    const wouldHideEdits = isDeleted && hasParticipantChanges(context, id);
+    if (!wouldHideEdits) {
+      applyRemoteDeletion(storage, id, isDeleted);
+    }
     return true;
   });
 }

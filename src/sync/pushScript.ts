@@ -9,7 +9,11 @@ import {
   convertPatchToChanges,
 } from './patch';
 import { rebaseScript } from './rebaseScript';
-import { applyRemoteDeletion, applyRemoteTitle } from './remoteScripts';
+import {
+  applyRemoteDeletion,
+  applyRemoteTitle,
+  hasParticipantChanges,
+} from './remoteScripts';
 import type { SentOp, TrackedScript } from './TrackedScript';
 import type {
   ConflictResponse,
@@ -113,9 +117,11 @@ function sealOp(
   const { base, conflict } = tracked;
   const isDeleted = deletedAt !== null;
   const isUpload = base.version === 0;
-  const sendsDeletion = isDeleted !== base.isDeleted || (isUpload && isDeleted);
   const text = document.getText();
   const changes = composeOutbox(tracked, text);
+  // Without the flag, the server takes an edit to restore a deleted script.
+  const sendsDeletion =
+    isDeleted !== base.isDeleted || (isDeleted && (isUpload || !changes.empty));
   const op: SentOp = {
     baseLength: changes.length,
     request: {
@@ -156,7 +162,9 @@ function acknowledgeOp(
     applyRemoteTitle(storage, script.id, response.title);
   }
   const wasDeleted = op.request.deleted ?? tracked.base.isDeleted;
-  const wouldHideEdits = response.deleted && !tracked.outbox.isEmpty;
+  const wouldHideEdits =
+    response.deleted &&
+    (!tracked.outbox.isEmpty || hasParticipantChanges(context, script.id));
   if ((script.deletedAt !== null) === wasDeleted && !wouldHideEdits) {
     applyRemoteDeletion(storage, script.id, response.deleted);
   }
@@ -170,6 +178,10 @@ function acknowledgeOp(
   });
   if (response.changeVersion !== null) {
     context.onOwnChange(response.changeVersion);
+  }
+  if (op.request.resolution) {
+    // The response does not name the conflict copy.
+    context.requestPull();
   }
 }
 

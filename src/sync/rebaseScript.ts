@@ -1,4 +1,5 @@
-import { Text } from '@codemirror/state';
+import { ChangeSet, Text } from '@codemirror/state';
+import { INVALID_CODE_UNITS } from '../editor/validText';
 import { diffLines, toChangeSet } from '../storage/comparison/diffLines';
 import { toText } from '../storage/text/toText';
 import type { ScriptDocument } from '../storage/types';
@@ -30,9 +31,19 @@ export async function rebaseScript(
     await markParticipantsUnsynced(context, scriptId);
     tracked.updateBase({ version: 0, checksum: 0 });
   }
+  deleteInvalidCodeUnits(document);
   const lines = document.getText().toJSON();
   const hunks = diffLines(baseText.toJSON(), lines);
   tracked.setSentOp(undefined);
   tracked.outbox.replace(toChangeSet(baseText, lines, hunks));
   tracked.updateBase({ isStale: true });
+}
+
+/** The server would refuse every push of a text that holds one. */
+function deleteInvalidCodeUnits(document: ScriptDocument): void {
+  const text = document.getText();
+  const deletions = [...text.toString().matchAll(INVALID_CODE_UNITS)].map(
+    ({ index }) => ({ from: index, to: index + 1 }),
+  );
+  document.applyChanges(ChangeSet.of(deletions, text.length), 'remote');
 }

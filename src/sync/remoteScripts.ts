@@ -10,16 +10,18 @@ export function createRemoteScript(
   if (storage.getScript(id)) {
     return;
   }
-  records.track(id, { version, checksum, title, isDeleted });
   storage.createScript(
     {
       id,
       title,
       text: script.fountain,
       updatedAt: Date.parse(script.updatedAt),
+      syncState: 'synced',
     },
     'remote',
   );
+  // Last, because a tracked script that is not on the device is pushed as deleted.
+  records.track(id, { version, checksum, title, isDeleted });
   applyRemoteDeletion(storage, id, isDeleted);
 }
 
@@ -63,6 +65,16 @@ export function isScriptDeleted(
   scriptId: string,
 ): boolean {
   return storage.getScript(scriptId)?.deletedAt !== null;
+}
+
+/** Such changes, like edits of the text, outrank another device's deletion. */
+export function hasParticipantChanges(
+  { participants }: SyncContext,
+  scriptId: string,
+): boolean {
+  return [...participants].some(
+    participant => participant.push && participant.hasUnsyncedChanges(scriptId),
+  );
 }
 
 /** Tells the participants that the server may have lost a script's records. */

@@ -20,10 +20,15 @@ function convertPushError(error: unknown): PushResult {
 }
 
 export function createSyncApi({ http }: ApiClient): SyncApi {
+  let controller = new AbortController();
+
   return {
     async push(body) {
+      const { signal } = controller;
       try {
-        const response = await unwrap(http.POST('/sync/push', { body }));
+        const response = await unwrap(
+          http.POST('/sync/push', { body, signal }),
+        );
         return { status: 'accepted', response };
       } catch (error) {
         return convertPushError(error);
@@ -31,20 +36,29 @@ export function createSyncApi({ http }: ApiClient): SyncApi {
     },
 
     pull({ version, epoch }) {
-      const query = { since: version, epoch };
-      return unwrap(http.GET('/sync/pull', { params: { query } }));
+      const { signal } = controller;
+      const params = { query: { since: version, epoch } };
+      return unwrap(http.GET('/sync/pull', { params, signal }));
     },
 
     async fetchScript(scriptId, version) {
+      const { signal } = controller;
       const params = { path: { script_id: scriptId }, query: { version } };
       try {
-        return await unwrap(http.GET('/sync/scripts/{script_id}', { params }));
+        return await unwrap(
+          http.GET('/sync/scripts/{script_id}', { params, signal }),
+        );
       } catch (error) {
         if (getErrorCode(error) === 'script_not_found') {
           return null;
         }
         throw error;
       }
+    },
+
+    abortRequests() {
+      controller.abort();
+      controller = new AbortController();
     },
   };
 }

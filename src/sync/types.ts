@@ -37,6 +37,8 @@ export interface SyncApi {
   pull(cursor: Cursor): Promise<PullResponse>;
   /** Resolves null when the server does not have that script or version. */
   fetchScript(scriptId: string, version?: number): Promise<WholeScript | null>;
+  /** Rejects the requests in flight. */
+  abortRequests(): void;
 }
 
 /** A feature whose per-script records sync beside the text. */
@@ -67,4 +69,5 @@ export interface SyncContext {
   participants: ReadonlySet<SyncParticipant>;
   /** Reports the change version that this device's push created. */
   onOwnChange(changeVersion: number): void;
+  requestPull(): void;
 }
