@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Spinner, Text } from '../../components/ui';
+import { Text } from '../../components/ui';
 import type { ExportOptions, ScriptSource } from '../../formats/types';
 import type { ScriptLayout } from '../../pagination/types';
 import { space } from '../../theme';
 import { PageStrip } from './PageStrip';
+import { PreviewPlaceholder } from './PreviewPlaceholder';
 import { TextPreview } from './TextPreview';
 import type { LatestResult } from './useLatestResult';
 import { usePreviewSize } from './usePreviewSize';
@@ -21,7 +22,7 @@ export function ExportPreview({
   options,
   layoutResult: { value: layout, hasFailed, retry },
 }: Props): ReactElement {
-  const { t } = useTranslation(['transfer', 'common']);
+  const { t } = useTranslation('transfer');
   const { height } = usePreviewSize();
   const { format } = options;
 
@@ -39,25 +40,7 @@ export function ExportPreview({
     if (layout) {
       return <PageStrip layout={layout} />;
     }
-    return (
-      <Card style={styles.state}>
-        {hasFailed ? (
-          <>
-            <Text color="mutedText" align="center">
-              {t('export.previewFailed')}
-            </Text>
-            <Button
-              variant="tinted"
-              size="small"
-              label={t('common:tryAgain')}
-              onPress={retry}
-            />
-          </>
-        ) : (
-          <Spinner message={t('export.previewLoading')} />
-        )}
-      </Card>
-    );
+    return <PreviewPlaceholder hasFailed={hasFailed} onRetry={retry} />;
   }
 
   function getSummary({ pageCount, sceneCount }: ScriptLayout): string {
@@ -81,11 +64,4 @@ export function ExportPreview({
 
 const styles = StyleSheet.create({
   preview: { gap: space.xs, marginTop: -space.xs, marginBottom: -space.xs },
-  state: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
-    marginVertical: space.sm,
-  },
 });

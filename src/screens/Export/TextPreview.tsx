@@ -7,6 +7,7 @@ import { writeText, type TextOptions } from '../../formats/writeText';
 import { truncateGraphemes } from '../../text/graphemes';
 import { cornerRadius, scriptFonts, space } from '../../theme';
 import { INK_COLOR, PAPER_COLOR, PAPER_SHADOW } from './paper';
+import { PreviewPlaceholder } from './PreviewPlaceholder';
 import { useLatestResult } from './useLatestResult';
 import { usePreviewSize } from './usePreviewSize';
 
@@ -34,7 +35,7 @@ export function TextPreview({
 }: Props): ReactElement {
   const { t } = useTranslation('transfer');
   const { contentWidth } = usePreviewSize();
-  const { value } = useLatestResult(
+  const { value, hasFailed, retry } = useLatestResult(
     useCallback(
       async (signal: AbortSignal) => {
         const options = { format, includeTitlePage, includeSceneNumbers };
@@ -50,6 +51,9 @@ export function TextPreview({
       ? columnWidth / COURIER_ADVANCE_PER_POINT
       : FOUNTAIN_FONT_SIZE;
 
+  if (value === null) {
+    return <PreviewPlaceholder hasFailed={hasFailed} onRetry={retry} />;
+  }
   return (
     <View style={styles.paper}>
       <ScrollView
