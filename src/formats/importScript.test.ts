@@ -81,3 +81,17 @@ test('refuses an oversized file whose size was unknown', async () => {
     importScript({ name: 'a.txt', byteCount: null, readBytes }),
   ).rejects.toMatchObject({ code: 'fileTooLarge' });
 });
+
+test('refuses XML with more elements than any screenplay', async () => {
+  const xml = `<FinalDraft>${'<a/>'.repeat(500_000)}</FinalDraft>`;
+
+  await expect(importFile('a.fdx', xml)).rejects.toMatchObject({
+    code: 'malformedXml',
+  });
+});
+
+test('keeps text with more rows than any screenplay as it is', async () => {
+  const text = `${' '.repeat(20)}ANU\n${' '.repeat(10)}No.${'\n'.repeat(500_000)}`;
+
+  expect((await importFile('a.txt', text)).text).toHaveLength(text.length);
+});

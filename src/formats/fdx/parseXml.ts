@@ -13,6 +13,8 @@ export interface XmlElement {
 const CHUNK_LENGTH = 16_384;
 // Final Draft nests about 10 levels. The limit bounds recursion over the tree.
 const MAX_DEPTH = 100;
+// Bounds the tree's memory. A script of 1,200 pages has about 100,000 elements.
+const MAX_ELEMENT_COUNT = 500_000;
 
 function createElement(
   name: string,
@@ -32,6 +34,7 @@ export async function parseXml(
   const parser = new SaxesParser({ xmlns: false });
   const document = createElement('', {});
   const openElements = [document];
+  let elementCount = 0;
   let isInputComplete = false;
 
   function rejectXml(reason: string): never {
@@ -60,6 +63,10 @@ export async function parseXml(
   parser.on('opentag', ({ name, attributes }) => {
     if (openElements.length > MAX_DEPTH) {
       rejectXml(`elements nest deeper than ${MAX_DEPTH} levels`);
+    }
+    elementCount += 1;
+    if (elementCount > MAX_ELEMENT_COUNT) {
+      rejectXml(`it has more than ${MAX_ELEMENT_COUNT} elements`);
     }
     const element = createElement(name, attributes);
     openElements[openElements.length - 1].children.push(element);

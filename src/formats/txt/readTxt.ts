@@ -28,6 +28,8 @@ import {
   splitDualDialogue,
 } from './readSpeech';
 
+// Bounds the memory of the rows. A script of 1,200 pages has about 65,000.
+const MAX_ROW_COUNT = 500_000;
 const MAX_TITLE_PAGE_BLOCKS = 16;
 // Other tools place text a few columns away from where we do.
 const COLUMN_TOLERANCE = 2;
@@ -163,12 +165,15 @@ function hasScreenplayLayout({ rows, sceneNumber }: Block): boolean {
 
 /**
  * Reads text whose indents mark the elements. Returns null when `text` has
- * no such layout.
+ * no such layout, or more rows than any screenplay.
  */
 export async function readTxt(
   text: string,
   slicer: TaskSlicer,
 ): Promise<DraftScript | null> {
+  if (text.split(/[\n\f]/, MAX_ROW_COUNT).length === MAX_ROW_COUNT) {
+    return null;
+  }
   const blocks = await splitBlocks(text, slicer);
   const titleBlockCount = text.includes(FORM_FEED)
     ? countTitleBlocks(blocks)
