@@ -75,7 +75,7 @@ describe('a speech', () => {
   });
 });
 
-it.each(['.', '।', '؟', '。'])(
+it.each(['.', '।', '؟', '。', '.»', '. »', '.“'])(
   'splits action after the sentence end %s, and wraps the rest again',
   async mark => {
     const pages = await layOutWithRowsLeft(

@@ -1,4 +1,4 @@
-import type { FountainDocument } from '../fountain';
+import { type FountainDocument, getLineLayout } from '../fountain';
 import type { Block, PlacedBlock } from './block';
 import { BlockBuilder } from './BlockBuilder';
 import type { FontLibrary } from './fonts/FontLibrary';
@@ -25,6 +25,14 @@ export interface PaginationRequest {
   shouldStop?: () => boolean;
 }
 
+/** A cue without `^` starts a block, whatever precedes it. */
+function isSingleCue(document: FountainDocument, number: number): boolean {
+  return (
+    document.getLineType(number) === 'character' &&
+    !getLineLayout(document.getLine(number)).suffix
+  );
+}
+
 /** Returns the line that ends an element outside dual dialogue, or the last line. */
 function findChunkEnd(document: FountainDocument, firstLine: number): number {
   for (
@@ -33,10 +41,10 @@ function findChunkEnd(document: FountainDocument, firstLine: number): number {
     number++
   ) {
     const type = document.getLineType(number);
-    if (
+    const endsElement =
       (type === 'action' || type === 'sceneHeading') &&
-      document.getLineType(number + 1) === 'blank'
-    ) {
+      document.getLineType(number + 1) === 'blank';
+    if (endsElement || isSingleCue(document, number + 1)) {
       return number;
     }
   }

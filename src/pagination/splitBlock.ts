@@ -20,7 +20,8 @@ const MIN_ROWS_PER_SIDE = 2;
  * of many pages linear; the next split wraps across the seam.
  */
 const MAX_REWRAPPED_ROWS = 100;
-const SENTENCE_END = /[.!?…।॥؟۔]["'”’)\]]*(?= |$)|[。！？][」』”）]*/g;
+const SENTENCE_END =
+  /[.!?…।॥؟۔](?:["'“”’«»)\]]|\s»)*(?= (?!»)|$)|[。！？][」』”）]*/g;
 /** A title before a name, an initial, or a dotted abbreviation such as `U.S.`. */
 const ABBREVIATION =
   /(?:^|[ (."“])(?:Mrs?|MRS?|Ms|MS|Dr|DR|Prof|Sgt|Capt|Lt|St|vs|[A-HJ-Z])\.$/;

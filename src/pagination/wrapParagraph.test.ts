@@ -69,3 +69,12 @@ it('keeps each style of a line that wraps many times', async () => {
 
   expect(italicTexts).toEqual(Array(60).fill('one'));
 });
+
+it.each(['quoi ?', 'oui »', '« oui', 'soft\u00adhyphen'])(
+  'does not break inside %s',
+  async phrase => {
+    const line = 'a'.repeat(56);
+
+    expect(await wrapAction(`${line} ${phrase}`)).toEqual([line, phrase]);
+  },
+);

@@ -9,6 +9,9 @@ import type { Paragraph, Row } from './paragraph';
 export const MAX_ROW_LENGTH = 256;
 /** Longer text with no break in it is shaped only once it is cut into rows. */
 export const MAX_WORD_LENGTH = 40;
+const SPACED_PUNCTUATION = /^[!?;:»](?:[ ,.]|$)/;
+const SOFT_HYPHEN = /\u00ad/g;
+const WORD_JOINER = '\u2060';
 // Thai vowels that are written before their consonant, and after it.
 const THAI_LEADING_VOWEL = /[\u0e40-\u0e44]$/;
 const THAI_FOLLOWING_VOWEL = /^[\u0e30\u0e32\u0e33\u0e45\u0e46]/;
@@ -19,6 +22,15 @@ function isBreakingHyphen(text: string, index: number): boolean {
     text[index] === '-' &&
     text[index + 1] !== '-' &&
     (text[index - 1] !== ' ' || text[index + 1] === ' ')
+  );
+}
+
+/** French sets a space inside its quotation marks and before some punctuation. */
+function isBreakingSpace(text: string, index: number): boolean {
+  return (
+    text[index] === ' ' &&
+    text[index - 1] !== '«' &&
+    !SPACED_PUNCTUATION.test(text.slice(index + 1, index + 3))
   );
 }
 
@@ -34,7 +46,7 @@ function findCourierBreak(
     return end;
   }
   for (let index = limit; index > start; index--) {
-    if (text[index] === ' ') {
+    if (isBreakingSpace(text, index)) {
       return index;
     }
     if (isBreakingHyphen(text, index)) {
@@ -88,7 +100,8 @@ function findMeasuredBreak(
   fonts: FontLibrary,
 ): number {
   const candidate = text.slice(start, Math.min(start + MAX_ROW_LENGTH, end));
-  const breaker = new LineBreaker(candidate);
+  // No hyphen is printed at a soft hyphen, so a word must not break there.
+  const breaker = new LineBreaker(candidate.replace(SOFT_HYPHEN, WORD_JOINER));
   let length = 0;
   let width = 0;
   for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
