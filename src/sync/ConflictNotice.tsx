@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Notice } from '../components/ui';
-import { useScript } from '../storage/hooks';
+import { useScriptField } from '../storage/hooks';
 import { space } from '../theme';
 
 interface Props {
@@ -14,7 +14,7 @@ interface Props {
 export function ConflictNotice({ scriptId }: Props): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  if (useScript(scriptId)?.syncState !== 'conflict') {
+  if (useScriptField(scriptId, 'syncState') !== 'conflict') {
     return null;
   }
   return (

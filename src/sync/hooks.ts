@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../hooks/createRequiredContext';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useScript } from '../storage/hooks';
+import { useScriptField } from '../storage/hooks';
 import type { SyncEngine } from './SyncEngine';
 import type { SyncParticipant, SyncStatus } from './types';
 
@@ -36,7 +36,7 @@ export function useSync(): Sync {
 export function useScriptSyncText(scriptId: string): string | null {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
-  const syncState = useScript(scriptId)?.syncState ?? 'local';
+  const syncState = useScriptField(scriptId, 'syncState') ?? 'local';
   const isDisabled = useStore(
     useSyncEngine().store,
     state => state.status === 'disabled',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '../../components/ui';
 import { useEditorState } from '../../editor/EditorContext';
 import type { PageMap } from '../../pages/PageMap';
-import { MIN_TOUCH_SIZE, space } from '../../theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, space } from '../../theme';
 import { AiButton } from './ai/AiButton';
 
 interface Props {
@@ -45,6 +45,7 @@ export function BottomBar({
           variant="footnote"
           color="mutedText"
           align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.page}
         >
           {t('bottomBar.page', { pageNumber, pageCount: pageMap.pageCount })}

@@ -10,7 +10,7 @@ import { useEditorState } from '../../editor/EditorContext';
 import { useScriptField } from '../../storage/hooks';
 import type { ScriptDocument } from '../../storage/types';
 import { ConflictNotice } from '../../sync/ConflictNotice';
-import { useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
 import { ScriptMenu } from './ScriptMenu';
 import { StatusLine } from './StatusLine';
 import { useIsShortWindow } from './useIsShortWindow';
@@ -40,7 +40,12 @@ export function EditorHeader({ document }: Props): ReactElement | null {
           onPress={navigation.goBack}
         />
         <View style={styles.titleBlock}>
-          <Text role="heading" weight="700" numberOfLines={1}>
+          <Text
+            role="heading"
+            weight="700"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            numberOfLines={1}
+          >
             {title}
           </Text>
           <StatusLine scriptId={scriptId} />

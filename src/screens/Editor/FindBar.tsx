@@ -13,7 +13,13 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useEditor, useEditorState } from '../../editor/EditorContext';
-import { MIN_TOUCH_SIZE, cornerRadius, space, useTheme } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  cornerRadius,
+  space,
+  useTheme,
+} from '../../theme';
 
 interface Props {
   /** Keeps the query and its highlights while the writer edits a match. */
@@ -62,9 +68,15 @@ export function FindBar({ isHidden, onClose }: Props): ReactElement {
             value={text}
             onChangeText={setText}
             onSubmitEditing={() => editor.runCommand({ name: 'findNext' })}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.input}
           />
-          <Text aria-live="polite" variant="footnote" color="mutedText">
+          <Text
+            aria-live="polite"
+            variant="footnote"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            color="mutedText"
+          >
             {describeMatches()}
           </Text>
         </View>
@@ -91,6 +103,7 @@ export function FindBar({ isHidden, onClose }: Props): ReactElement {
             autoCorrect={false}
             value={replacement}
             onChangeText={setReplacement}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.input}
           />
         </View>

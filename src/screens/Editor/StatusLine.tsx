@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/ui';
 import { useScriptSyncText } from '../../sync/hooks';
-import { space, useTheme } from '../../theme';
+import { MAX_BAR_FONT_SCALE, space, useTheme } from '../../theme';
 import { useSettledSaveState } from './useSettledSaveState';
 
 const SAVE_ICONS = {
@@ -35,6 +35,7 @@ export function StatusLine({ scriptId }: Props): ReactElement {
         variant="caption"
         color={hasFailed ? 'danger' : 'mutedText'}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
         {t(`status.${saveState}`)}

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, Touchable, type Icon } from '../../components/ui';
-import { MIN_TOUCH_SIZE, cornerRadius, space, useTheme } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  cornerRadius,
+  space,
+  useTheme,
+} from '../../theme';
 
 interface Props {
   icon: Icon;
@@ -12,9 +18,6 @@ interface Props {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
-
-/** The rows above the keyboard must leave room for the script. */
-const MAX_FONT_SCALE = 1.4;
 
 export function ToolButton({
   icon: ToolIcon,
@@ -44,7 +47,7 @@ export function ToolButton({
         color={color}
         weight="600"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </Text>

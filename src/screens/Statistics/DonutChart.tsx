@@ -81,10 +81,16 @@ export function DonutChart({ slices: allSlices }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+  },
   // A circle's stroke starts at three o'clock.
   ring: { transform: [{ rotate: '-90deg' }] },
-  legend: { flex: 1, gap: space.sm },
+  legend: { flexGrow: 1, flexBasis: 168, gap: space.sm },
   entry: {
     flexDirection: 'row',
     flexWrap: 'wrap',

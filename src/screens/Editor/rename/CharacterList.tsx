@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import {
   Divider,
   Row,
@@ -27,11 +27,13 @@ export function CharacterList({ index, onSelect }: Props): ReactElement {
 
   if (characters.length === 0) {
     return (
-      <StateMessage
-        icon={Users}
-        title={t('rename.emptyTitle')}
-        message={t('rename.emptyMessage')}
-      />
+      <ScrollView>
+        <StateMessage
+          icon={Users}
+          title={t('rename.emptyTitle')}
+          message={t('rename.emptyMessage')}
+        />
+      </ScrollView>
     );
   }
   return (
