@@ -15,55 +15,63 @@ interface Props {
   areSuggestionsHidden: boolean;
 }
 
-export function SuggestionStrip({ areSuggestionsHidden }: Props): ReactElement {
+/** Apart from the strip's other buttons, because it can change on every key. */
+function SuggestionArea({ areSuggestionsHidden }: Props): ReactElement {
   const { t } = useTranslation('editor');
   const editor = useEditor();
   const suggestions = useEditorState(state => state.suggestions);
-  const canUndo = useEditorState(state => state.canUndo);
   const canRedo = useEditorState(state => state.canRedo);
-  const hasSuggestions = suggestions.length > 0 && !areSuggestionsHidden;
+
+  if (suggestions.length === 0 || areSuggestionsHidden) {
+    return (
+      <View style={styles.controls}>
+        <IconButton
+          icon={KeyboardOff}
+          label={t('toolbar.hideKeyboard')}
+          color="mutedText"
+          onPress={() => editor.blur()}
+        />
+        <IconButton
+          icon={Redo2}
+          label={t('toolbar.redo')}
+          color="mutedText"
+          isDisabled={!canRedo}
+          onPress={() => editor.runCommand({ name: 'redo' })}
+        />
+      </View>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      role="toolbar"
+      aria-label={t('toolbar.suggestions')}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.suggestions}
+    >
+      {suggestions.map((label, index) => (
+        <Chip
+          key={index}
+          label={label}
+          isScriptText
+          isSelected={index === 0}
+          onPress={() => editor.runCommand({ name: 'acceptSuggestion', label })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function SuggestionStrip({ areSuggestionsHidden }: Props): ReactElement {
+  const { t } = useTranslation('editor');
+  const editor = useEditor();
+  const canUndo = useEditorState(state => state.canUndo);
 
   return (
     <View style={styles.strip}>
       <PhoneticToggle />
-      {hasSuggestions ? (
-        <ScrollView
-          horizontal
-          role="toolbar"
-          aria-label={t('toolbar.suggestions')}
-          keyboardShouldPersistTaps="always"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.suggestions}
-        >
-          {suggestions.map((label, index) => (
-            <Chip
-              key={index}
-              label={label}
-              isScriptText
-              isSelected={index === 0}
-              onPress={() =>
-                editor.runCommand({ name: 'acceptSuggestion', label })
-              }
-            />
-          ))}
-        </ScrollView>
-      ) : (
-        <View style={styles.controls}>
-          <IconButton
-            icon={KeyboardOff}
-            label={t('toolbar.hideKeyboard')}
-            color="mutedText"
-            onPress={() => editor.blur()}
-          />
-          <IconButton
-            icon={Redo2}
-            label={t('toolbar.redo')}
-            color="mutedText"
-            isDisabled={!canRedo}
-            onPress={() => editor.runCommand({ name: 'redo' })}
-          />
-        </View>
-      )}
+      <SuggestionArea areSuggestionsHidden={areSuggestionsHidden} />
       <IconButton
         icon={Undo2}
         label={t('toolbar.undo')}

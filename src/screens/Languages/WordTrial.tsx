@@ -12,13 +12,15 @@ interface Props {
   language: LanguageCode;
 }
 
+const WORD = /[^\s.,;:!?]+/g;
+
 /** A field that shows the candidates of the last word typed into it. */
 export function WordTrial({ language }: Props): ReactElement {
   const { t } = useTranslation('languages');
   const { colors } = useTheme();
   const service = usePhoneticService();
   const [text, setText] = useState('');
-  const latin = text.trim().toLowerCase().split(/\s+/).pop() ?? '';
+  const latin = text.toLowerCase().match(WORD)?.pop() ?? '';
   const { data, isError } = useQuery({
     queryKey: ['phoneticCandidates', language, latin],
     queryFn: () => service.getCandidates(language, latin),
