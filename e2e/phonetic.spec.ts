@@ -225,7 +225,7 @@ test('the spelling guide shows the candidates of a word', async ({
   await openLanguages(device);
   await page.getByRole('switch', { name: 'Malayalam' }).click();
 
-  await page.getByLabel('Try a word').fill('Sukhamano');
+  await page.getByLabel('Try a word').fill('Sukhamano?');
 
   await expect(page.getByRole('listitem').first()).toHaveText('സുഖമാണോ');
 });

@@ -98,6 +98,9 @@ function spellReading(
       ],
     }[context];
   }
+  if (first === VIRAMA) {
+    return context === 'consonant' ? [spell(reading)] : [];
+  }
   if (isModifier(first) && !(first === AYTHAM && language === 'ta')) {
     return context === 'vowel' ? [spell(reading)] : [];
   }

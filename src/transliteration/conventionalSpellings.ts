@@ -48,12 +48,20 @@ const LOANWORDS: Record<string, string> = {
 };
 
 /** Chat spellings that leave out sounds, or that the rules read as another word. */
-const CHAT_SPELLINGS: Record<LanguageCode, Record<string, string>> = {
-  ta: { paravala: 'பரவால்ல', poitu: 'போயிட்டு', yen: 'ஏன்' },
-  te: { entra: 'ఏంట్రా' },
-  kn: {},
-  ml: { eppozha: 'എപ്പോഴാ' },
-  hi: { h: 'है', kyu: 'क्यों', m: 'मैं' },
+const CHAT_SPELLINGS: Partial<Record<LanguageCode, Record<string, string>>> = {
+  ta: { ennaku: 'எனக்கு', yen: 'ஏன்' },
+  ml: { nair: 'നായർ' },
+  hi: {
+    h: 'है',
+    kon: 'कौन',
+    kyu: 'क्यों',
+    kyuki: 'क्योंकि',
+    m: 'मैं',
+    maine: 'मैंने',
+    mene: 'मैंने',
+    or: 'और',
+    yr: 'यार',
+  },
 };
 
 /** Returns the words that convention, not sound, gives to Latin spellings. */
@@ -61,7 +69,7 @@ export function getConventionalSpellings(
   language: LanguageCode,
 ): ReadonlyMap<string, string> {
   const languageIndex = LANGUAGE_CODES.indexOf(language);
-  const spellings = new Map(Object.entries(CHAT_SPELLINGS[language]));
+  const spellings = new Map(Object.entries(CHAT_SPELLINGS[language] ?? {}));
   for (const [latin, words] of Object.entries(LOANWORDS)) {
     spellings.set(latin, words.split(' ')[languageIndex]);
   }

@@ -1,14 +1,45 @@
 import fc from 'fast-check';
 import { readProjectAsset } from '../../scripts/readProjectAsset';
-import { LANGUAGE_CODES, LANGUAGES, getWordListPath } from './languages';
+import { getConventionalSpellings } from './conventionalSpellings';
+import {
+  LANGUAGE_CODES,
+  LANGUAGES,
+  getWordListPath,
+  type LanguageCode,
+} from './languages';
 import { loadTransliterator } from './testing/loadTransliterator';
 import { MAX_LATIN_WORD_LENGTH, createTransliterator } from './transliterator';
 
 const latinWords = fc.stringMatching(/^[a-z]{1,20}$/);
 
+async function convertSentence(language: LanguageCode, latin: string) {
+  const transliterator = await loadTransliterator(language);
+  return latin
+    .split(' ')
+    .map(word => transliterator.getCandidates(word)[0])
+    .join(' ');
+}
+
+function isWellFormed(word: string, language: LanguageCode) {
+  const { blockStart } = LANGUAGES[language];
+  return (
+    /^\p{L}/u.test(word) &&
+    word === word.normalize('NFC') &&
+    [...word].every(
+      character =>
+        Math.floor(character.charCodeAt(0) / 128) === blockStart / 128,
+    )
+  );
+}
+
 test.each([
   ['ta', 'vanakkam eppadi irukeenga', 'வணக்கம் எப்படி இருக்கீங்க'],
   ['ta', 'enakku romba pidikkum', 'எனக்கு ரொம்ப பிடிக்கும்'],
+  ['ta', 'unna paakanum vandhiya', 'உன்ன பாக்கணும் வந்தியா'],
+  ['te', 'telusa ledha chuddam', 'తెలుసా లేదా చూద్దాం'],
+  ['kn', 'nimge beka illva', 'ನಿಮ್ಗೆ ಬೇಕಾ ಇಲ್ವಾ'],
+  ['ml', 'entho karanam undu', 'എന്തോ കാരണം ഉണ്ട്'],
+  ['hi', 'kyunki unhone kaha', 'क्योंकि उन्होंने कहा'],
   ['te', 'nenu intiki vastanu', 'నేను ఇంటికి వస్తాను'],
   ['kn', 'namaskara oota aytha', 'ನಮಸ್ಕಾರ ಊಟ ಆಯ್ತಾ'],
   ['ml', 'enikku malayalam ariyilla', 'എനിക്ക് മലയാളം അറിയില്ല'],
@@ -17,15 +48,45 @@ test.each([
 ] as const)(
   '%s: "%s" ranks the everyday words first',
   async (language, latin, expected) => {
-    const transliterator = await loadTransliterator(language);
-
-    const words = latin
-      .split(' ')
-      .map(word => transliterator.getCandidates(word)[0]);
-
-    expect(words.join(' ')).toBe(expected);
+    expect(await convertSentence(language, latin)).toBe(expected);
   },
 );
+
+test.each([
+  ['ta', 'sorry sir', 'சாரி சார்'],
+  ['te', 'police station', 'పోలీస్ స్టేషన్'],
+  ['kn', 'ok madam', 'ಓಕೆ ಮೇಡಂ'],
+  ['ml', 'doctor please', 'ഡോക്ടർ പ്ലീസ്'],
+  ['hi', 'Time kya h', 'टाइम क्या है'],
+] as const)(
+  '%s: "%s" ranks the conventional spellings first',
+  async (language, latin, expected) => {
+    expect(await convertSentence(language, latin)).toBe(expected);
+  },
+);
+
+test.each(LANGUAGE_CODES)(
+  '%s: each conventional spelling is a word of the script',
+  language => {
+    const words = [...getConventionalSpellings(language).values()];
+
+    expect(words.filter(word => !isWellFormed(word, language))).toEqual([]);
+  },
+);
+
+test('ranks the chosen word above a conventional spelling', async () => {
+  const hindi = await loadTransliterator('hi');
+
+  expect(hindi.getCandidates('sir', { chosenWord: 'सिर' })[0]).toBe('सिर');
+});
+
+test('a final u in Malayalam is a virama', async () => {
+  expect(await convertSentence('ml', 'avanu veedanu')).toBe('അവന് വീടാണ്');
+});
+
+test('a final n, r or l in Malayalam is a chillu', async () => {
+  expect(await convertSentence('ml', 'raman nair kadal')).toBe('രാമൻ നായർ കടൽ');
+});
 
 test('an everyday word does not displace one that is spelled exactly', async () => {
   const tamil = await loadTransliterator('ta');
@@ -81,22 +142,14 @@ test.each(LANGUAGE_CODES)(
   '%s: candidates are at most five distinct NFC words of the script',
   async language => {
     const transliterator = await loadTransliterator(language);
-    const { blockStart } = LANGUAGES[language];
-    const isWellFormed = (word: string) =>
-      /^\p{L}/u.test(word) &&
-      word === word.normalize('NFC') &&
-      [...word].every(
-        character =>
-          Math.floor(character.charCodeAt(0) / 128) === blockStart / 128,
-      );
 
     fc.assert(
       fc.property(latinWords, latin => {
         const candidates = transliterator.getCandidates(latin);
         expect(candidates.length).toBeLessThanOrEqual(5);
-        expect([...new Set(candidates)].filter(isWellFormed)).toEqual(
-          candidates,
-        );
+        expect(
+          [...new Set(candidates)].filter(word => isWellFormed(word, language)),
+        ).toEqual(candidates);
       }),
       { seed: 1, numRuns: 300 },
     );

@@ -1,4 +1,5 @@
 import { compileRules } from './compileRules';
+import { getConventionalSpellings } from './conventionalSpellings';
 import type { LanguageCode } from './languages';
 import { searchSpellings } from './searchSpellings';
 import { decodeWordList } from './wordList';
@@ -31,19 +32,25 @@ export function createTransliterator(
 ): Transliterator {
   const wordList = decodeWordList(wordListBytes);
   const rules = compileRules(language);
+  const conventionalSpellings = getConventionalSpellings(language);
   return {
     getCandidates(latinWord, { chosenWord, isOwnWord } = {}) {
       if (!LATIN_WORD.test(latinWord)) {
         return [];
       }
-      const ranked = searchSpellings(latinWord.toLowerCase(), rules, wordList)
+      const latin = latinWord.toLowerCase();
+      const ranked = searchSpellings(latin, rules, wordList)
         .map(({ text, cost }) => ({
           text,
           cost: isOwnWord?.(text) ? cost - OWN_WORD_BONUS : cost,
         }))
         .sort((a, b) => a.cost - b.cost)
         .map(({ text }) => text);
-      const words = chosenWord ? [chosenWord, ...ranked] : ranked;
+      const words = [
+        chosenWord,
+        conventionalSpellings.get(latin),
+        ...ranked,
+      ].filter(word => word !== undefined);
       return [...new Set(words)].slice(0, MAX_CANDIDATE_COUNT);
     },
   };

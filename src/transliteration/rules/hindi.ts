@@ -20,6 +20,10 @@ export const HINDI_RULES: LanguageRules = {
       oo: 'ओ:4',
       e: 'ए ऐ:3 अ:3.5 एं:4.5',
       un$: 'ओं:2',
+      // Pronouns whose nasal vowel is not typed, or is typed as u.
+      nhe$: 'न्हें:-1',
+      nhone$: 'न्होंने:-1',
+      '^kyun': 'क्यों',
       um: 'अम:1.5',
       oho: 'अहु:2',
       e$: 'एं:1.5 -:2',

@@ -10,7 +10,14 @@ export const MALAYALAM_RULES: LanguageRules = {
     DRAVIDIAN_CONSONANTS,
     {
       // A final virama is pronounced as a short u.
-      u$: '-',
+      u$: '\u0d4d:0.3',
+      // Without that u, these end in a chillu: "avan" is അവൻ, "avanu" is അവന്.
+      n$: 'ൻ:-2 ൺ:-1.3',
+      r$: 'ർ:-2',
+      l$: 'ൽ:-2 ൾ:-1.8',
+      // The copula and its question form, which any noun can take.
+      anu$: 'ആണ്:-1',
+      ano$: 'ആണോ:-1',
       e$: '-:3',
       k: 'ക്ക:1.8',
       g: 'ക:4',

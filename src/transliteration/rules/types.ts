@@ -5,6 +5,7 @@
  *
  * A reading that ends in a consonant leaves its vowel to the next rule. A vowel
  * is written as its independent letter. `-` is the reading of silent letters.
+ * A lone virama applies only after a consonant.
  *
  * Tables that several languages share are in Devanagari, and are moved to each
  * script by Unicode block offset.
