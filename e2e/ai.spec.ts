@@ -147,7 +147,7 @@ test('a mid-stream error shows a toast and is refunded', async ({
   const editor = await openScript(device);
   await generateText(device, { prompt: '[error]' });
   await expect(
-    page.getByText('AI could not finish. You were not charged.'),
+    page.getByText('AI couldn’t finish. You weren’t charged.'),
   ).toBeVisible();
   await editor.expectText(`${SCRIPT}\n\nHe reads her ticket,`);
   await openAiSheet(device);

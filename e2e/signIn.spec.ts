@@ -68,7 +68,7 @@ test.describe('magic link', () => {
   test('signs in to the running app', async ({ device, page }) => {
     const { email } = await createAccount();
     await requestLink(device, email);
-    await expect(page.getByText('Check your mail')).toBeVisible();
+    await expect(page.getByText('Check your e-mail')).toBeVisible();
 
     await openDeepLink(device, await getDeepLink(device, email));
 

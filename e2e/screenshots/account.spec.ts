@@ -25,7 +25,7 @@ test('sign-in', async ({ device, page, capture }) => {
   await capture('sign-in-error');
 
   await requestLink(device, email);
-  await expect(page.getByText('Check your mail')).toBeVisible();
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
   await capture('sign-in-check-mail');
 
   await openDeepLink(device, 'sceneway://sign-in?token=unknown');

@@ -12,7 +12,7 @@ export const account = {
     verifying: 'Signing you in…',
   },
   checkMail: {
-    title: 'Check your mail',
+    title: 'Check your e-mail',
     message:
       'We sent a sign-in link to {{email}}. Open it on this phone within 15 minutes.',
     resend: 'Send it again',

@@ -37,7 +37,7 @@ export const ai = {
   generate: 'Generate',
   offline: {
     title: 'AI needs a connection',
-    message: 'Keep writing. Your request stays here until you are back online.',
+    message: 'Keep writing. Your request stays here until you’re back online.',
   },
   limit: {
     title: 'Daily limit reached',
@@ -46,7 +46,7 @@ export const ai = {
   nothingToRewrite:
     'Put the cursor in a speech, or select the text to rewrite.',
   passageTooLong:
-    'That is too much to rewrite at once. Select {{limit, number}} characters or fewer.',
+    'That’s too much to rewrite at once. Select {{limit, number}} characters or fewer.',
   writing: 'Writing…',
   stop: 'Stop',
   results: {
@@ -62,12 +62,12 @@ export const ai = {
   errors: {
     network: 'AI lost its connection. Any text that arrived is kept.',
     fair_use_exceeded:
-      'That is a lot of requests in one minute. Try again in a moment.',
+      'That’s a lot of requests in one minute. Try again in a moment.',
     model_busy:
-      'AI is busy right now. You were not charged; try again in a moment.',
-    model_timeout: 'AI took too long to answer. You were not charged.',
-    model_failed: 'AI could not finish. You were not charged.',
+      'AI is busy right now. You weren’t charged; try again in a moment.',
+    model_timeout: 'AI took too long to answer. You weren’t charged.',
+    model_failed: 'AI couldn’t finish. You weren’t charged.',
     session_expired: 'Sign in again to use AI.',
-    unknown: 'AI is not available right now. Try again later.',
+    unknown: 'AI isn’t available right now. Try again later.',
   },
 } as const;
