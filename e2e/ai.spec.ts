@@ -1,8 +1,4 @@
-import {
-  fillField,
-  revokeSessions,
-  tapDialogButton,
-} from './support/accountFlows';
+import { fillField, revokeSessions } from './support/accountFlows';
 import { createAccount, type ProfileFields } from './support/accounts';
 import { generateText, openAiSheet } from './support/ai';
 import { createScript, openNewScript } from './support/editor';
@@ -111,7 +107,7 @@ test('after the sign-in has expired, the sheet leads to a new one', async ({
   await openAiSheet(device);
   await device.tapButton('Sign in again');
   await fillField(device, 'Password', account.password);
-  await tapDialogButton(device, 'Sign in');
+  await page.getByLabel('Password', { exact: true }).press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
   await generateText(device);
   await editor.expectText(`${SCRIPT}\n\n${CONTINUATION}`);
