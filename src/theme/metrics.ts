@@ -24,6 +24,9 @@ export const MIN_TOUCH_SIZE = 44;
 /** Text in a bar that does not scroll stops at this font scale, to leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
+/** Above this font scale, layouts give their text more width. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
+
 /** Lists and forms stop growing at this width on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
 

@@ -10,6 +10,7 @@ interface Palette {
   mutedText: string;
   accent: string;
   onAccent: string;
+  success: string;
   danger: string;
   warning: string;
 }
@@ -17,6 +18,7 @@ interface Palette {
 export interface Colors extends Palette {
   /** Background of a selected surface. */
   accentTint: string;
+  successTint: string;
   dangerTint: string;
   warningTint: string;
 }
@@ -47,6 +49,7 @@ function createTheme(name: ThemeName, palette: Palette): Theme {
     colors: {
       ...palette,
       accentTint: getTint(palette.accent),
+      successTint: getTint(palette.success),
       dangerTint: getTint(palette.danger),
       warningTint: getTint(WARNING_TINT_COLOR),
     },
@@ -64,6 +67,7 @@ export const themes: Record<ThemeName, Theme> = {
     mutedText: '#98989F',
     accent: '#30D158',
     onAccent: '#03210C',
+    success: '#30D158',
     danger: '#FF6961',
     warning: '#FF9F0A',
   }),
@@ -75,8 +79,9 @@ export const themes: Record<ThemeName, Theme> = {
     divider: '#DCDCE1',
     text: '#1C1C1E',
     mutedText: '#636366',
-    accent: '#137534',
+    accent: '#127132',
     onAccent: '#FFFFFF',
+    success: '#127132',
     danger: '#C4271D',
     warning: '#945200',
   }),
@@ -90,6 +95,7 @@ export const themes: Record<ThemeName, Theme> = {
     mutedText: '#6C5A49',
     accent: '#9E4527',
     onAccent: '#FFFFFF',
+    success: '#38652B',
     danger: '#A5342C',
     warning: '#80540F',
   }),

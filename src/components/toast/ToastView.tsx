@@ -12,7 +12,7 @@ import { useToastStore } from './ToastProvider';
 
 const tones = {
   info: { icon: Info, color: 'mutedText' },
-  success: { icon: CircleCheck, color: 'accent' },
+  success: { icon: CircleCheck, color: 'success' },
   error: { icon: CircleAlert, color: 'danger' },
 } as const;
 

@@ -6,11 +6,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { MIN_TOUCH_SIZE, cornerRadius, space, useTheme } from '../../theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  cornerRadius,
+  space,
+  useTheme,
+} from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const MAX_SINGLE_ROW_FONT_SCALE = 1.15;
 
 interface Props<Value> {
   /** Names the group for screen readers. */
@@ -39,7 +43,7 @@ export function SegmentedControl<Value extends string>({
       aria-label={label}
       style={[
         styles.track,
-        fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.multiRow,
+        fontScale > MAX_COMPACT_FONT_SCALE && styles.multiRow,
         { backgroundColor: colors.field },
         style,
       ]}

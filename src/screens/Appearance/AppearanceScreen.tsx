@@ -68,7 +68,7 @@ export function AppearanceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  themes: { flexDirection: 'row', gap: space.sm },
+  themes: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   stepper: {
     flexDirection: 'row',
     alignItems: 'center',

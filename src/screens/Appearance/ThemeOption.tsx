@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text, Touchable } from '../../components/ui';
 import type { Settings } from '../../settings';
 import {
@@ -11,6 +11,8 @@ import {
   useTheme,
   type ThemeName,
 } from '../../theme';
+
+const MIN_OPTION_WIDTH = 56;
 
 interface Props {
   preference: Settings['theme'];
@@ -25,6 +27,7 @@ export function ThemeOption({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const themeNames: ThemeName[] =
     preference === 'system' ? ['light', 'dark'] : [preference];
 
@@ -33,7 +36,7 @@ export function ThemeOption({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.option}
+      style={[styles.option, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
     >
       <View
         style={[
@@ -95,7 +98,7 @@ export function ThemeOption({
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexBasis: 0, gap: space.sm },
+  option: { flexGrow: 1, gap: space.sm },
   swatch: {
     height: 84,
     flexDirection: 'row',

@@ -11,7 +11,7 @@ import {
 
 const changeStyles = {
   removed: { sign: '−', color: 'danger', tint: 'dangerTint' },
-  added: { sign: '+', color: 'accent', tint: 'accentTint' },
+  added: { sign: '+', color: 'success', tint: 'successTint' },
 } as const;
 
 interface Props {

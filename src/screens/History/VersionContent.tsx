@@ -46,7 +46,7 @@ function ChangeList({ versionText, currentText }: Props): ReactElement {
           <Text variant="footnote" color="mutedText">
             {t('sinceVersion')}
           </Text>
-          <Text variant="footnote" weight="600" color="accent">
+          <Text variant="footnote" weight="600" color="success">
             {t('addedLines', { count: addedLineCount })}
           </Text>
           <Text variant="footnote" weight="600" color="danger">

@@ -1,12 +1,12 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Card, IconButton, Text, Touchable } from '../../components/ui';
 import { useDateFormatters } from '../../i18n/dates';
 import type { ScriptMetadata } from '../../storage/types';
 import { SyncBadge } from '../../sync/SyncBadge';
-import { space } from '../../theme';
+import { MAX_COMPACT_FONT_SCALE, space } from '../../theme';
 import { PageThumbnail } from './PageThumbnail';
 
 interface Props {
@@ -20,6 +20,7 @@ interface Props {
 function ScriptRowView({ script, onOpen, onShowActions }: Props): ReactElement {
   const { t } = useTranslation('library');
   const { formatRelativeTime } = useDateFormatters();
+  const { fontScale } = useWindowDimensions();
   const edited = t('edited', { time: formatRelativeTime(script.updatedAt) });
   const summary = script.pageCount
     ? `${t('pages', { count: script.pageCount })} · ${edited}`
@@ -32,7 +33,7 @@ function ScriptRowView({ script, onOpen, onShowActions }: Props): ReactElement {
         onLongPress={() => onShowActions(script)}
         style={styles.script}
       >
-        <PageThumbnail />
+        {fontScale <= MAX_COMPACT_FONT_SCALE && <PageThumbnail />}
         <View style={styles.text}>
           <Text testID="script-title" variant="headline" numberOfLines={2}>
             {script.title}

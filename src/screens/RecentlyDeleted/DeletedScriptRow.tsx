@@ -2,11 +2,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button, Card, IconButton, Text } from '../../components/ui';
 import { getPurgeTime } from '../../storage/limits';
 import type { ScriptMetadata } from '../../storage/types';
 import { space } from '../../theme';
+
+/** With less room than this, the buttons wrap under the title. */
+const MIN_TEXT_WIDTH = 120;
 
 export type DeletedScript = ScriptMetadata & { deletedAt: number };
 
@@ -22,6 +25,7 @@ export function DeletedScriptRow({
   onPurge,
 }: Props): ReactElement {
   const { t } = useTranslation('library');
+  const { fontScale } = useWindowDimensions();
   const remainingTime = getPurgeTime(deletedAt) - Date.now();
   const daysLeft = t('deleted.daysLeft', {
     count: Math.max(1, Math.ceil(remainingTime / millisecondsInDay)),
@@ -29,7 +33,7 @@ export function DeletedScriptRow({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="headline" numberOfLines={2}>
           {title}
         </Text>
@@ -72,7 +76,6 @@ const styles = StyleSheet.create({
   text: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120,
     alignItems: 'flex-start',
   },
   actions: { flexDirection: 'row', alignItems: 'center' },
