@@ -14,7 +14,8 @@ import { usePreviewSize } from './usePreviewSize';
 const PREVIEW_LENGTH = 4000;
 const FOUNTAIN_FONT_SIZE = 12;
 const COURIER_ADVANCE_PER_POINT = 0.6;
-const TXT_COLUMN_COUNT = PAGE_WIDTH + 2 * GUTTER_WIDTH;
+// The spare column absorbs the rounding of glyph advances.
+const TXT_COLUMN_COUNT = PAGE_WIDTH + 2 * GUTTER_WIDTH + 1;
 
 interface Props extends TextOptions {
   source: ScriptSource;
