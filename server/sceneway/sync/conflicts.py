@@ -1,5 +1,7 @@
 """Describes a conflict to the device that must resolve it."""
 
+import re
+
 from sceneway.sync.lines import Line, join_lines
 from sceneway.sync.merge import Merge
 from sceneway.sync.models import Script
@@ -12,7 +14,7 @@ CONTEXT_LINE_COUNT = 80
 
 
 def create_copy_title(title: str) -> str:
-    return title[: MAX_TITLE_LENGTH - len(COPY_TITLE_SUFFIX)].rstrip() + COPY_TITLE_SUFFIX
+    return _truncate_words(title, MAX_TITLE_LENGTH - len(COPY_TITLE_SUFFIX)) + COPY_TITLE_SUFFIX
 
 
 def describe_conflict(script: Script, title: str, merge: Merge) -> ConflictResponse:
@@ -41,4 +43,14 @@ def describe_conflict(script: Script, title: str, merge: Merge) -> ConflictRespo
 
 def _join_shortened(lines: list[Line]) -> str:
     text = join_lines(lines)
-    return text if len(text) <= MAX_PASSAGE_LENGTH else text[:MAX_PASSAGE_LENGTH] + "…\n"
+    if len(text) <= MAX_PASSAGE_LENGTH:
+        return text
+    return _truncate_words(text, MAX_PASSAGE_LENGTH) + "…\n"
+
+
+def _truncate_words(text: str, max_length: int) -> str:
+    """Cut at white space, so that no grapheme is split, unless the first word is too long."""
+    if len(text) <= max_length:
+        return text
+    whole_words = re.match(r".*\S(?=\s)", text[: max_length + 1], re.DOTALL)
+    return whole_words[0] if whole_words else text[:max_length]

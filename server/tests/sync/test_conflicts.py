@@ -1,6 +1,6 @@
 import pytest
 
-from sceneway.sync.conflicts import MAX_PASSAGE_COUNT
+from sceneway.sync.conflicts import MAX_PASSAGE_COUNT, create_copy_title
 from sceneway.sync.patches import MAX_SCRIPT_LENGTH
 
 THEIRS = "Uno.\n\nDos.\n\nThree."
@@ -74,3 +74,16 @@ def test_merge_past_the_size_limit_is_a_conflict(create_script):
     script.push(1, f"{long_line}\nA\n\nB")
 
     assert script.push(1, f"A\n\nB\n{long_line}y").status_code == 409
+
+
+def test_long_passage_is_cut_between_words(create_script):
+    script = create_script("base")
+    script.push(1, "theirs")
+
+    conflict = script.push(1, "மழைக்காலம் " * 400).json
+
+    assert conflict["passages"][0]["mine"].endswith(" மழைக்காலம்…\n")
+
+
+def test_long_title_is_cut_between_words():
+    assert create_copy_title("மழைக்காலம் " * 10).endswith(" மழைக்காலம் (conflict copy)")

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +45,9 @@ export function ConflictChoice({
           {t('conflict.explanation', { title: conflict.copyTitle })}
         </Text>
       </View>
-      {!isOnline && <Notice icon={CloudOff} message={t('conflict.offline')} />}
+      {!isOnline && (
+        <Notice tone="warning" icon={WifiOff} message={t('conflict.offline')} />
+      )}
       <VersionCard
         conflict={conflict}
         side="mine"
