@@ -29,7 +29,7 @@ async function launchWithBoards(
     boards = new BoardRepository(storage, id => engine.notifyLocalChange(id));
     storage.registerAttachment(boards);
     const sync = new BeatSync(storage, boards, createBeatsApi(api));
-    sync.watchNewScripts();
+    sync.watchRemoteScripts();
     return [sync];
   });
   return boards;

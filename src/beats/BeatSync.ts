@@ -23,10 +23,16 @@ export class BeatSync implements SyncParticipant {
   ) {}
 
   /** Call this before the first pull. */
-  watchNewScripts(): Unsubscribe {
+  watchRemoteScripts(): Unsubscribe {
     return this.storage.subscribeToEvents(({ type, origin, scriptId }) => {
-      if (type === 'created' && origin === 'remote') {
+      if (origin !== 'remote') {
+        return;
+      }
+      if (type === 'created') {
         this.storage.records.set(INCOMPLETE_PREFIX + scriptId, true);
+      } else if (type === 'deleted' && this.hasUnsyncedChanges(scriptId)) {
+        // As with text, an edit outranks a deletion that was made without seeing it.
+        this.storage.restoreScript(scriptId);
       }
     });
   }
@@ -46,6 +52,7 @@ export class BeatSync implements SyncParticipant {
   async push(scriptId: string): Promise<void> {
     const board = await this.boards.openBoard(scriptId);
     const entries = board.listUnsyncedEntries().slice(0, MAX_PUSHED_BEAT_COUNT);
+    board.markPushed(entries);
     const beats = await this.api.pushBeats(
       scriptId,
       entries.map(serializeEntry),

@@ -27,7 +27,7 @@ export function BeatsProvider({ children }: PropsWithChildren): ReactElement {
   );
 
   useEffect(() => storage.registerAttachment(boards), [storage, boards]);
-  useEffect(() => sync.watchNewScripts(), [sync]);
+  useEffect(() => sync.watchRemoteScripts(), [sync]);
   useSyncParticipant(sync);
 
   return <BoardsContext value={boards}>{children}</BoardsContext>;

@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 import { TestDevice } from '../storage/testing/TestDevice';
 import type { Beat } from './beat';
+import { BeatSync } from './BeatSync';
 import { BoardRepository } from './BoardRepository';
 import type { RemoteBeat } from './entry';
 import { createBeat } from './testing/fixtures';
@@ -189,6 +190,68 @@ describe('undo', () => {
     board.undoStep(step);
 
     expect(board.listBeats()).toEqual([beat]);
+  });
+});
+
+describe('discarding added cards', () => {
+  test('removes them', async () => {
+    const { board, beat } = await openBoardWithCard();
+
+    board.discardBeats([beat.id]);
+
+    expect(board.listBeats()).toEqual([]);
+  });
+
+  test('keeps another device’s card of the same id', async () => {
+    const { board, beat, createRemote } = await openBoardWithCard();
+    board.discardBeats([beat.id]);
+
+    board.applyRemoteBeats([createRemote(1, { note: 'She stays.' })]);
+
+    expect(board.listBeats()).toEqual([{ ...beat, note: 'She stays.' }]);
+  });
+
+  test('sends a deletion for a card whose push has no answer yet', async () => {
+    const { board, beat } = await openBoardWithCard();
+    board.markPushed(board.listUnsyncedEntries());
+
+    board.discardBeats([beat.id]);
+
+    expect(board.listUnsyncedEntries()[0].changes).toEqual({ deleted: true });
+  });
+});
+
+describe('a deletion of the script', () => {
+  async function openWatchedBoard() {
+    const opened = await openBoardWithCard();
+    const api = { pushBeats: jest.fn(), fetchBeats: jest.fn() };
+    new BeatSync(opened.storage, opened.boards, api).watchRemoteScripts();
+    return opened;
+  }
+
+  test('by another device is reverted for an unsent card', async () => {
+    const { storage, scriptId } = await openWatchedBoard();
+
+    storage.deleteScript(scriptId, 'remote');
+
+    expect(storage.getScript(scriptId)?.deletedAt).toBeNull();
+  });
+
+  test('by another device applies when the server has every card', async () => {
+    const { storage, scriptId, acknowledgeCard } = await openWatchedBoard();
+    acknowledgeCard();
+
+    storage.deleteScript(scriptId, 'remote');
+
+    expect(storage.getScript(scriptId)?.deletedAt).not.toBeNull();
+  });
+
+  test('on this device applies despite an unsent card', async () => {
+    const { storage, scriptId } = await openWatchedBoard();
+
+    storage.deleteScript(scriptId);
+
+    expect(storage.getScript(scriptId)?.deletedAt).not.toBeNull();
   });
 });
 

@@ -17,6 +17,7 @@ import {
   isUnsynced,
   type RemoteBeat,
   requeueEntry,
+  withdrawEntry,
 } from './entry';
 import type { Point, Viewport } from './geometry';
 
@@ -54,6 +55,8 @@ export class Board {
   private readonly entries = new Map<string, Entry>();
   /** Includes deleted cards. An unchanged card keeps its identity. */
   private readonly beats = new Map<string, Beat>();
+  /** The cards that a push has carried since the board was opened. */
+  private readonly pushedIds = new Set<string>();
   private viewport: Viewport | null;
 
   constructor(
@@ -128,6 +131,21 @@ export class Board {
     }
   }
 
+  /**
+   * Reverts the addition of cards. No deletion is sent for one that never left
+   * this device: it would delete another device's card of the same derived id.
+   */
+  discardBeats(ids: readonly string[]): void {
+    this.patchBeats(ids.map(id => ({ id, deleted: true })));
+    this.saveEntries(
+      ids
+        .filter(id => !this.pushedIds.has(id))
+        .flatMap(id => this.entries.get(id) ?? [])
+        .filter(entry => entry.version === 0)
+        .map(withdrawEntry),
+    );
+  }
+
   /** Applies a snapshot. It is not the writer's edit, so `onEdit` is not called. */
   replaceBeats(beats: readonly Beat[]): void {
     const keptIds = new Set(beats.map(beat => beat.id));
@@ -140,6 +158,11 @@ export class Board {
 
   listUnsyncedEntries(): Entry[] {
     return [...this.entries.values()].filter(isUnsynced);
+  }
+
+  /** Call this before the request: the server can apply it without answering. */
+  markPushed(entries: readonly Entry[]): void {
+    entries.forEach(entry => this.pushedIds.add(entry.base.id));
   }
 
   /** `sentEntries` are those of the push that `remoteBeats` answer, if any. */

@@ -65,6 +65,11 @@ export function requeueEntry(entry: Entry): Entry {
   return addChanges({ ...entry, version: 0 }, getBeat(entry), FIELD_GROUPS);
 }
 
+/** Keeps the card as it is on this device, with nothing left to send. */
+export function withdrawEntry(entry: Entry): Entry {
+  return { ...entry, base: getBeat(entry), changes: {}, changeIds: {} };
+}
+
 export function applyLocalBeat(entry: Entry, beat: Beat): Entry {
   const groups = listChangedGroups(getBeat(entry), beat);
   // New text restores a card that another device has deleted in the meantime.

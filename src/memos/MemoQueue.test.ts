@@ -150,6 +150,14 @@ test('a memo that the server lost is uploaded again', async () => {
   expect(phone.api.uploadMemo).toHaveBeenCalledTimes(2);
 });
 
+test('a memo is queued again when Pro lapses during its transcription', async () => {
+  await phone.goOnline();
+
+  await phone.goOnline({ isPro: false });
+
+  expect(phone.memos).toMatchObject([{ status: 'queued', retryCount: 0 }]);
+});
+
 test('a deleted script’s memo is uploaded only after a restore', async () => {
   phone.storage.deleteScript(SCRIPT_ID);
   await phone.goOnline();

@@ -101,8 +101,9 @@ export class MemoQueue {
     if (isPro && this.listMemos('queued').length > 0) {
       jobs.push({ key: UPLOAD_JOB, run: () => this.uploadNextMemo() });
     }
-    if (isPro && this.listMemos('transcribing').length > 0) {
-      jobs.push({ key: POLL_JOB, run: () => this.pollMemos() });
+    if (this.listMemos('transcribing').length > 0) {
+      const run = async () => (isPro ? this.pollMemos() : this.requeueMemos());
+      jobs.push({ key: POLL_JOB, run });
     }
     if (this.listDeletableIds().length > 0) {
       jobs.push({ key: DELETE_JOB, run: () => this.sendDeletions() });
@@ -203,6 +204,13 @@ export class MemoQueue {
       }
     }
     this.scheduler.delayJob(POLL_JOB, POLL_INTERVAL_MS);
+  }
+
+  /** Without Pro no result can be read. The repeated upload returns it later. */
+  private requeueMemos(): void {
+    for (const { id } of this.listMemos('transcribing')) {
+      this.options.repository.updateMemo(id, { status: 'queued' });
+    }
   }
 
   private async sendDeletions(): Promise<void> {

@@ -69,6 +69,41 @@ test.each<[string, (memoId: string) => Promise<void>]>([
   expect([phone.memos, phone.audioPaths]).toEqual([[], []]);
 });
 
+describe('a script that another device deleted', () => {
+  async function deleteRemotely() {
+    phone.storage.deleteScript(SCRIPT_ID, 'remote');
+    await phone.advanceTime(0);
+  }
+
+  function isScriptDeleted() {
+    return phone.storage.getScript(SCRIPT_ID)?.deletedAt !== null;
+  }
+
+  test('is restored when it has an unsent memo', async () => {
+    await phone.recordMemo();
+
+    await deleteRemotely();
+
+    expect(isScriptDeleted()).toBe(false);
+  });
+
+  test('is restored by a new recording', async () => {
+    await deleteRemotely();
+
+    await phone.recordMemo();
+
+    expect(isScriptDeleted()).toBe(false);
+  });
+
+  test('stays deleted when the server has its memos', async () => {
+    await pullMemo(DONE);
+
+    await deleteRemotely();
+
+    expect(isScriptDeleted()).toBe(true);
+  });
+});
+
 test('a queued memo counts as an unsynced change', async () => {
   await phone.recordMemo();
 

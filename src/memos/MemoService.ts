@@ -9,6 +9,8 @@ import { getRemainingRetryCount } from './memoRules';
 import { RecordingController } from './RecordingController';
 import type { ErrorHandler, Memo, MemoApi } from './types';
 
+const UNSENT_STATUSES: Memo['status'][] = ['recording', 'queued', 'uploading'];
+
 interface Options {
   storage: ScriptStorage;
   platform: Pick<Platform, 'files' | 'recorder' | 'appState'>;
@@ -57,9 +59,11 @@ export class MemoService implements SyncParticipant {
           await this.repository.purgeScript(scriptId);
         },
       }),
-      storage.subscribeToEvents(({ type }) => {
+      storage.subscribeToEvents(({ type, origin, scriptId }) => {
         if (type === 'restored') {
           this.queue.retryNow();
+        } else if (type === 'deleted' && origin === 'remote') {
+          this.restoreScriptWithUnsentMemos(scriptId).catch(onError);
         }
       }),
       platform.appState.subscribe(state => {
@@ -94,10 +98,14 @@ export class MemoService implements SyncParticipant {
       .catch(this.options.onError);
   }
 
+  /** As with typing, recording restores a script that another device has deleted. */
   async startRecording(scriptId: string): Promise<void> {
     await this.load();
     await this.player.stopPlayback();
     await this.recording.startRecording(scriptId, this.languages.selectedCode);
+    if (this.recording.store.getState().isRecording) {
+      this.options.storage.restoreScript(scriptId);
+    }
   }
 
   stopAudio(endReason: Memo['endReason'] = null): void {
@@ -142,6 +150,20 @@ export class MemoService implements SyncParticipant {
           memo.status !== 'done' &&
           memo.error !== 'recording_lost',
       );
+  }
+
+  /** The device that deleted the script could not have seen these memos. */
+  private async restoreScriptWithUnsentMemos(scriptId: string): Promise<void> {
+    await this.load();
+    const hasUnsentMemo = this.repository
+      .listMemos()
+      .some(
+        memo =>
+          memo.scriptId === scriptId && UNSENT_STATUSES.includes(memo.status),
+      );
+    if (hasUnsentMemo) {
+      this.options.storage.restoreScript(scriptId);
+    }
   }
 
   private async readStoredState(): Promise<void> {

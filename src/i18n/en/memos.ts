@@ -29,6 +29,7 @@ export const memos = {
   detail: {
     needsPro: 'saved on this phone',
     needsSignIn: 'sign in again to send it',
+    needsSignInForResult: 'sign in again to get the text',
     offline: 'waiting for a connection',
     unreachable: 'can’t reach Sceneway, will try again',
     percent: '{{percent}}%',

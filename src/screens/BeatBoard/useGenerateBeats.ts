@@ -22,9 +22,7 @@ export function useGenerateBeats(): () => void {
         action: {
           label: t('common:undo'),
           onPress: () => {
-            board.putBeats(
-              addedBeats.map(beat => ({ ...beat, deleted: true })),
-            );
+            board.discardBeats(addedBeats.map(beat => beat.id));
             camera.fitContent();
           },
         },

@@ -30,6 +30,13 @@ export function useMemoStatusText(memo: Memo): string {
     return hasUploadFailed ? t('detail.unreachable') : null;
   }
 
+  function getTranscribingDetail(): string | null {
+    if (!isOnline) {
+      return t('detail.offline');
+    }
+    return isExpired ? t('detail.needsSignInForResult') : null;
+  }
+
   function getDetail(): string | null {
     switch (memo.status) {
       case 'queued':
@@ -37,7 +44,7 @@ export function useMemoStatusText(memo: Memo): string {
       case 'uploading':
         return t('detail.percent', { percent });
       case 'transcribing':
-        return isOnline ? null : t('detail.offline');
+        return getTranscribingDetail();
       case 'done':
         return t('quotedTranscript', { transcript: memo.transcript ?? '' });
       case 'failed':
