@@ -1,13 +1,11 @@
 import type { ScriptStorage, Unsubscribe } from '../storage/types';
 import type { PullResponse, SyncParticipant } from '../sync/types';
 import type { BeatChange, BeatsApi } from './beatsApi';
-import type { BoardRepository } from './BoardRepository';
+import { type BoardRepository, INCOMPLETE_PREFIX } from './BoardRepository';
 import { type Entry, getBeat, type RemoteBeat } from './entry';
 
 /** The server's limit. The sync engine pushes again while changes remain. */
 const MAX_PUSHED_BEAT_COUNT = 200;
-/** Marks a script that arrived from the server, until its cards have too. */
-const INCOMPLETE_PREFIX = 'beats/incomplete/';
 
 function serializeEntry(entry: Entry): BeatChange {
   return { ...getBeat(entry), changeIds: entry.changeIds };
@@ -42,7 +40,7 @@ export class BeatSync implements SyncParticipant {
       const beats = page.beats.filter(beat => beat.scriptId === scriptId);
       await this.storeBeats(scriptId, beats);
     }
-    await this.completeNewScripts(page);
+    await this.completeBoards(page);
   }
 
   hasUnsyncedChanges(scriptId: string): boolean {
@@ -66,9 +64,9 @@ export class BeatSync implements SyncParticipant {
 
   /**
    * A script that a page carries whole was created after the cursor, as were
-   * its cards. The cards of any other new script may lie before the cursor.
+   * its cards. The cards of any other script may lie before the cursor.
    */
-  private async completeNewScripts(page: PullResponse): Promise<void> {
+  private async completeBoards(page: PullResponse): Promise<void> {
     const { records } = this.storage;
     for (const key of records.listKeys(INCOMPLETE_PREFIX)) {
       const scriptId = key.slice(INCOMPLETE_PREFIX.length);

@@ -140,6 +140,28 @@ describe('storage', () => {
 
     expect(state).toMatchObject({ isDamaged: true, beats: [beat] });
   });
+
+  test('the next pull fetches the cards of a damaged record', async () => {
+    const { storage, beat, relaunch, createRemote } = await openBoardWithCard();
+    await storage.flush();
+    device.damageEntry('beats/cards/', value => value.slice(0, 40));
+    const next = await relaunch();
+    const sync = new BeatSync(next.storage, next.boards, {
+      pushBeats: jest.fn(),
+      fetchBeats: async () => [createRemote(1)],
+    });
+
+    await sync.applyPull({
+      version: 1,
+      epoch: 'epoch',
+      hasMore: false,
+      scripts: [],
+      beats: [],
+      memos: [],
+    });
+
+    expect(next.board.listBeats()).toEqual([beat]);
+  });
 });
 
 describe('validation', () => {

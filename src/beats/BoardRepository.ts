@@ -4,6 +4,9 @@ import { beatSchema } from './beat';
 import { Board } from './Board';
 import { BoardRecords } from './BoardRecords';
 
+/** Marks a script whose cards the next pull must fetch: it is new here, or damaged. */
+export const INCOMPLETE_PREFIX = 'beats/incomplete/';
+
 /** Opens boards, and carries them through duplicate, snapshot and restore. */
 export class BoardRepository implements ScriptAttachment {
   readonly name = 'beats';
@@ -55,7 +58,11 @@ export class BoardRepository implements ScriptAttachment {
     const records = this.getRecords(scriptId);
     // A response can arrive after the script was purged.
     const hasScript = () => storage.getScript(scriptId) !== undefined;
-    return new Board(await records.readBoard(), {
+    const storedBoard = await records.readBoard();
+    if (storedBoard.isDamaged) {
+      storage.records.set(INCOMPLETE_PREFIX + scriptId, true);
+    }
+    return new Board(storedBoard, {
       saveEntries: (allEntries, changedEntries) =>
         hasScript() && records.writeEntries(allEntries, changedEntries),
       saveViewport: viewport => hasScript() && records.writeViewport(viewport),
