@@ -16,7 +16,7 @@ from whisper.tokenizer import LANGUAGES, get_tokenizer
 
 from sceneway.memos.audio import SAMPLE_RATE
 from sceneway.memos.recognizer import transcribe_audio
-from sceneway.memos.whisper_languages import WHISPER_LANGUAGES
+from sceneway.memos.whisper_languages import WHISPER_LANGUAGES, get_whisper_code
 from sceneway.memos.whisper_recognizer import WhisperRecognizer
 
 LANGUAGE_TAGS = ["en-GB", "ta-IN", "te-IN", "kn-IN", "ml-IN", "hi-IN"]
@@ -54,8 +54,10 @@ def write_audio(path: Path) -> None:
 
 
 def check_language_table() -> None:
-    tokenizer = get_tokenizer(multilingual=True)
-    for code, name in WHISPER_LANGUAGES.items():
+    tokenizer = get_tokenizer(multilingual=True, num_languages=len(LANGUAGES))
+    assert len(WHISPER_LANGUAGES) == len(LANGUAGES), f"Whisper has {len(LANGUAGES)} languages."
+    for language, name in WHISPER_LANGUAGES.items():
+        code = get_whisper_code(language)
         tokenizer.to_language_token(code)
         assert LANGUAGES[code] == name.lower(), f"Whisper names {code} {LANGUAGES[code]}."
     print(f"Whisper has a token for each of the {len(WHISPER_LANGUAGES)} listed languages")

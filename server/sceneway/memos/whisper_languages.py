@@ -1,8 +1,11 @@
-"""The languages of every multilingual Whisper model, in the order of the app's picker.
+"""Whisper's languages by BCP 47 subtag, in the order of the app's picker.
 
-The API lists them without importing Whisper. Cantonese is left out because only the newest
-models have it, and Javanese because Whisper's code for it is not BCP 47.
+The API lists them without importing Whisper.
 """
+
+from pathlib import Path
+
+CANTONESE_MODEL_NAMES = {"large", "large-v3", "large-v3-turbo", "turbo"}
 
 WHISPER_LANGUAGES = {
     "en": "English",
@@ -25,6 +28,7 @@ WHISPER_LANGUAGES = {
     "bs": "Bosnian",
     "br": "Breton",
     "bg": "Bulgarian",
+    "yue": "Cantonese",
     "ca": "Catalan",
     "zh": "Chinese",
     "hr": "Croatian",
@@ -49,6 +53,7 @@ WHISPER_LANGUAGES = {
     "id": "Indonesian",
     "it": "Italian",
     "ja": "Japanese",
+    "jv": "Javanese",
     "kk": "Kazakh",
     "km": "Khmer",
     "ko": "Korean",
@@ -104,3 +109,19 @@ WHISPER_LANGUAGES = {
     "yi": "Yiddish",
     "yo": "Yoruba",
 }
+
+
+def list_model_languages(model_name: str) -> dict[str, str]:
+    """`model_name` is a name of Whisper's, or the path of a checkpoint that is named like one."""
+    name = Path(model_name).name.removesuffix(".pt")
+    if name.endswith(".en"):
+        return {"en": "English"}
+    languages = dict(WHISPER_LANGUAGES)
+    if name not in CANTONESE_MODEL_NAMES:
+        del languages["yue"]
+    return languages
+
+
+def get_whisper_code(language: str) -> str:
+    """Whisper's code for Javanese is not its BCP 47 subtag."""
+    return "jw" if language == "jv" else language

@@ -1,13 +1,12 @@
 """The production speech engine: openai-whisper, from the optional `whisper` dependency group."""
 
 from functools import cached_property
-from pathlib import Path
 from typing import Any
 
 import numpy as np
 
 from sceneway.memos.audio import Samples
-from sceneway.memos.whisper_languages import WHISPER_LANGUAGES
+from sceneway.memos.whisper_languages import get_whisper_code, list_model_languages
 
 # Whisper stops at 224 by default. Its context holds 448, including the start sequence.
 MAX_TOKEN_COUNT = 440
@@ -22,8 +21,7 @@ MAX_OTHER_COMPRESSION_RATIO = 4.0
 class WhisperRecognizer:
     def __init__(self, model_name: str) -> None:
         self._model_name = model_name
-        is_english_only = Path(model_name).name.removesuffix(".pt").endswith(".en")
-        self.languages = {"en": "English"} if is_english_only else WHISPER_LANGUAGES
+        self.languages = list_model_languages(model_name)
 
     @cached_property
     def _model(self) -> Any:
@@ -38,7 +36,7 @@ class WhisperRecognizer:
     def recognize_speech(self, samples: Samples, language: str) -> str:
         result = self._model.transcribe(
             samples.astype(np.float32) / 32768,
-            language=language,
+            language=get_whisper_code(language),
             temperature=TEMPERATURES,
             compression_ratio_threshold=(
                 MAX_ENGLISH_COMPRESSION_RATIO if language == "en" else MAX_OTHER_COMPRESSION_RATIO

@@ -93,6 +93,13 @@ def test_multilingual_model_lists_the_indian_languages():
     assert {"ta", "te", "kn", "ml", "hi"} < set(WhisperRecognizer("large-v3").languages)
 
 
+@pytest.mark.parametrize(
+    ("model_name", "language_count"), [("small", 99), ("large-v3", 100), ("/models/turbo.pt", 100)]
+)
+def test_model_lists_all_of_its_languages(model_name, language_count):
+    assert len(WhisperRecognizer(model_name).languages) == language_count
+
+
 @pytest.mark.parametrize("name", ["whisper_model", "media_directory"])
 def test_production_requires_the_setting(settings, name):
     incomplete = settings.model_copy(update={"whisper_model": "base", name: None})
