@@ -15,6 +15,7 @@ import {
   createBrowserFiles,
   createBrowserKeyValueStore,
 } from './standIns/browserStorage';
+import { preventClickInNewModal } from './standIns/browserTouch';
 import { createFakeBilling } from './standIns/fakeBilling';
 import { IframeWebView } from './standIns/IframeWebView';
 import { createStoreKeychain } from './standIns/storeKeychain';
@@ -46,6 +47,7 @@ const platform: Platform = {
 if (__DEV__) {
   seedFreeLogin(platform).catch(console.warn);
 }
+document.addEventListener('touchend', preventClickInNewModal, true);
 registerApp(() => platform);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('root'),
