@@ -93,7 +93,7 @@ test('a live edit keeps the caret and the undo history', async ({ device }) => {
   await device.signIn(account);
   const editor = await openScript(device);
   await editor.moveCaretAfter('Rain starts');
-  await editor.type(' again');
+  await editor.paste(' again');
   await editor.waitUntilSaved();
   const remoteText = TEXT.replace('BOATHOUSE', 'OLD BOATHOUSE');
   const mergedText = remoteText.replace('starts', 'starts again');

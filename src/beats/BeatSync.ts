@@ -50,7 +50,6 @@ export class BeatSync implements SyncParticipant {
   async push(scriptId: string): Promise<void> {
     const board = await this.boards.openBoard(scriptId);
     const entries = board.listUnsyncedEntries().slice(0, MAX_PUSHED_BEAT_COUNT);
-    board.markPushed(entries);
     const beats = await this.api.pushBeats(
       scriptId,
       entries.map(serializeEntry),

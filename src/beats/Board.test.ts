@@ -219,25 +219,37 @@ describe('discarding added cards', () => {
   test('removes them', async () => {
     const { board, beat } = await openBoardWithCard();
 
-    board.discardBeats([beat.id]);
+    board.discardBeats([beat]);
 
     expect(board.listBeats()).toEqual([]);
   });
 
   test('keeps another device’s card of the same id', async () => {
     const { board, beat, createRemote } = await openBoardWithCard();
-    board.discardBeats([beat.id]);
+    board.discardBeats([beat]);
 
     board.applyRemoteBeats([createRemote(1, { note: 'She stays.' })]);
 
     expect(board.listBeats()).toEqual([{ ...beat, note: 'She stays.' }]);
   });
 
-  test('sends a deletion for a card whose push has no answer yet', async () => {
-    const { board, beat } = await openBoardWithCard();
-    board.markPushed(board.listUnsyncedEntries());
+  test('keeps a card that has received another device’s note', async () => {
+    const { board, beat, createRemote } = await openBoardWithCard();
+    board.applyRemoteBeats(
+      [createRemote(1, { note: 'She stays.' })],
+      board.listUnsyncedEntries(),
+    );
 
-    board.discardBeats([beat.id]);
+    board.discardBeats([beat]);
+
+    expect(board.listBeats()).toEqual([{ ...beat, note: 'She stays.' }]);
+  });
+
+  test('sends a deletion for an unchanged card that the server has', async () => {
+    const { board, beat, createRemote } = await openBoardWithCard();
+    board.applyRemoteBeats([createRemote(1, {})], board.listUnsyncedEntries());
+
+    board.discardBeats([beat]);
 
     expect(board.listUnsyncedEntries()[0].changes).toEqual({ deleted: true });
   });

@@ -5,6 +5,7 @@ import {
   type BeatContent,
   type BeatFields,
   beatSchema,
+  listChangedGroups,
 } from './beat';
 import type { StoredBoard } from './BoardRecords';
 import {
@@ -55,8 +56,6 @@ export class Board {
   private readonly entries = new Map<string, Entry>();
   /** Includes deleted cards. An unchanged card keeps its identity. */
   private readonly beats = new Map<string, Beat>();
-  /** The cards that a push has carried since the board was opened. */
-  private readonly pushedIds = new Set<string>();
   private viewport: Viewport | null;
 
   constructor(
@@ -132,14 +131,19 @@ export class Board {
   }
 
   /**
-   * Reverts the addition of cards. No deletion is sent for one that never left
-   * this device: it would delete another device's card of the same derived id.
+   * Reverts the addition of cards. Another device can hold a card of the same
+   * derived id, so a card that has changed since stays, and no deletion is sent
+   * for one that the server has not reported.
    */
-  discardBeats(ids: readonly string[]): void {
+  discardBeats(addedBeats: readonly Beat[]): void {
+    const ids = addedBeats
+      .filter(
+        beat => listChangedGroups(beat, this.requireBeat(beat.id)).length === 0,
+      )
+      .map(beat => beat.id);
     this.patchBeats(ids.map(id => ({ id, deleted: true })));
     this.saveEntries(
       ids
-        .filter(id => !this.pushedIds.has(id))
         .flatMap(id => this.entries.get(id) ?? [])
         .filter(entry => entry.version === 0)
         .map(withdrawEntry),
@@ -158,11 +162,6 @@ export class Board {
 
   listUnsyncedEntries(): Entry[] {
     return [...this.entries.values()].filter(isUnsynced);
-  }
-
-  /** Call this before the request: the server can apply it without answering. */
-  markPushed(entries: readonly Entry[]): void {
-    entries.forEach(entry => this.pushedIds.add(entry.base.id));
   }
 
   /** `sentEntries` are those of the push that `remoteBeats` answer, if any. */

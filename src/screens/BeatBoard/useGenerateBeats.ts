@@ -22,7 +22,7 @@ export function useGenerateBeats(): () => void {
         action: {
           label: t('common:undo'),
           onPress: () => {
-            board.discardBeats(addedBeats.map(beat => beat.id));
+            board.discardBeats(addedBeats);
             camera.fitContent();
           },
         },
