@@ -33,6 +33,7 @@ CREATE TABLE public.beats (
     anchor_occurrence integer NOT NULL,
     deleted boolean NOT NULL,
     purged boolean NOT NULL,
+    applied_change_ids jsonb NOT NULL,
     updated_at timestamp with time zone NOT NULL
 );
 
@@ -142,7 +143,7 @@ INSERT INTO public.ai_requests (profile_id, id, script_id, mode, prompt, context
 
 INSERT INTO public.alembic_version (version_num) VALUES ('0006');
 
-INSERT INTO public.beats (script_id, id, profile_id, change_version, kind, title, note, x, y, color, scene_anchor, anchor_occurrence, deleted, purged, updated_at) VALUES ('5c000000-0000-4000-8000-000000000001', 'c29838b7-ce85-40f9-a58a-d6f0bcf71bc2', '9f4fe2f1-7f35-4140-8f54-5f85e8680032', 5, 'scene', 'Sold twice', 'The conductor lets her stay.', 16, -40.5, '#30D158', 'INT. SLEEPER CAR - NIGHT', 1, false, false, '2027-01-11 06:00:00.818329+00');
+INSERT INTO public.beats (script_id, id, profile_id, change_version, kind, title, note, x, y, color, scene_anchor, anchor_occurrence, deleted, purged, applied_change_ids, updated_at) VALUES ('5c000000-0000-4000-8000-000000000001', 'c29838b7-ce85-40f9-a58a-d6f0bcf71bc2', '9f4fe2f1-7f35-4140-8f54-5f85e8680032', 5, 'scene', 'Sold twice', 'The conductor lets her stay.', 16, -40.5, '#30D158', 'INT. SLEEPER CAR - NIGHT', 1, false, false, '{}', '2027-01-11 06:00:00.818329+00');
 
 INSERT INTO public.change_feeds (profile_id, version, epoch) VALUES ('9f4fe2f1-7f35-4140-8f54-5f85e8680032', 7, '1a643036-c8f3-48f6-86a7-5d993ea1fbf0');
 
