@@ -2,10 +2,18 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { cornerRadius, space, useTheme } from '../../theme';
 import type { Icon } from './icon';
 import { Text } from './Text';
+
+const MIN_CONTENT_WIDTH = 190;
 
 const tones = {
   info: { icon: Info, color: 'accent', background: 'accentTint' },
@@ -32,6 +40,7 @@ export function Notice({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { color, background } = tones[tone];
   const LeadingIcon = icon ?? tones[tone].icon;
 
@@ -41,7 +50,9 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <View style={styles.content}>
+      <View
+        style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+      >
         <LeadingIcon size={18} color={colors[color]} />
         <View style={styles.text}>
           {title ? <Text weight="600">{title}</Text> : null}
@@ -67,7 +78,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useProfile } from '../../account/hooks';
 import { getAiUsedToday } from '../../account/usage';
 import { Button, Card, Text } from '../../components/ui';
 import { truncateGraphemes } from '../../text/graphemes';
 import { upperCaseLatin } from '../../text/letterCase';
 import { cornerRadius, space, useTheme } from '../../theme';
+
+const MIN_FIGURE_WIDTH = 110;
 
 interface Props {
   onOpenPlans(): void;
@@ -15,6 +17,7 @@ interface Props {
 export function ProfileCard({ onOpenPlans }: Props): ReactElement {
   const { t } = useTranslation('account', { keyPrefix: 'screen' });
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const profile = useProfile();
   const isPro = profile.tier === 'pro';
   const usage = { used: getAiUsedToday(profile), limit: profile.aiDailyLimit };
@@ -49,7 +52,13 @@ export function ProfileCard({ onOpenPlans }: Props): ReactElement {
             key={label}
             accessible
             aria-label={`${label}: ${value}`}
-            style={[styles.figure, { backgroundColor: colors.field }]}
+            style={[
+              styles.figure,
+              {
+                backgroundColor: colors.field,
+                flexBasis: MIN_FIGURE_WIDTH * fontScale,
+              },
+            ]}
           >
             <Text variant="title">{value}</Text>
             <Text variant="footnote" color="mutedText">
@@ -78,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.pill,
   },
   name: { flex: 1 },
-  figures: { flexDirection: 'row', gap: space.sm },
-  figure: { flex: 1, padding: space.md, borderRadius: cornerRadius.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figure: { flexGrow: 1, padding: space.md, borderRadius: cornerRadius.md },
 });
