@@ -21,13 +21,15 @@ const TOP_OFFSET = 64;
 
 export function ToastView(): ReactElement | null {
   const { toast, hideToast } = useStore(useToastStore());
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
 
   if (!toast) {
     return null;
   }
   const { message, action } = toast;
+  // A shadow is invisible in the dark theme, so a lighter surface lifts the toast.
+  const backgroundColor = isDark ? colors.divider : colors.card;
   const { icon: ToneIcon, color } = tones[toast.tone ?? 'info'];
 
   return (
@@ -37,7 +39,7 @@ export function ToastView(): ReactElement | null {
         style={[
           styles.toast,
           !action && styles.passThrough,
-          { backgroundColor: colors.card, borderColor: colors.divider },
+          { backgroundColor, borderColor: colors.divider },
         ]}
       >
         <ToneIcon size={18} color={colors[color]} />

@@ -34,7 +34,12 @@ export function ConfirmDialog({
 
   return (
     <Overlay {...overlayProps} placement="center">
-      <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+      <View
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.card, borderColor: colors.divider },
+        ]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -68,6 +73,7 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: 380,
     maxHeight: '85%',
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: cornerRadius.xl,
   },
   content: { gap: space.sm, padding: space.xl },
