@@ -9,6 +9,7 @@ import type {
   Script,
   ScriptElement,
   TextRange,
+  TextRun,
 } from './types';
 
 const MULTILINE_TYPES: readonly ElementType[] = [
@@ -55,6 +56,8 @@ export class ScriptBuilder {
   private noteFrom = 0;
   /** True when a comment splits the latest element line, so that its rest follows. */
   private endsInComment = false;
+  /** The runs of the latest element line, to which its rest is appended. */
+  private latestRuns: TextRun[] = [];
 
   addBlankLine(): void {
     this.currentElement = null;
@@ -98,13 +101,12 @@ export class ScriptBuilder {
     if (this.currentElement?.type === type && MULTILINE_TYPES.includes(type)) {
       const { lines } = this.currentElement;
       if (continuesLine && line.comments[0]?.hasOpeningDelimiter === false) {
-        const { from, runs } = lines[lines.length - 1];
-        lines[lines.length - 1] = {
-          from,
-          runs: [...runs, ...createPlainRuns(' '), ...elementLine.runs],
-        };
+        for (const run of [...createPlainRuns(' '), ...elementLine.runs]) {
+          this.latestRuns.push(run);
+        }
       } else {
         lines.push(elementLine);
+        this.latestRuns = elementLine.runs;
       }
       this.currentElement.to = line.to;
       return;
@@ -126,6 +128,7 @@ export class ScriptBuilder {
     }
     this.script.elements.push(element);
     this.currentElement = element;
+    this.latestRuns = elementLine.runs;
   }
 
   private trackSpeech(element: ScriptElement, line: FountainLine): void {

@@ -39,6 +39,12 @@ test('a note of several lines does not split the line that holds it', () => {
   expect(describeElements('One [[a\nb]] two')).toEqual(['action: One two']);
 });
 
+test('each of several such notes continues the same line', () => {
+  expect(describeElements('Zero\nOne [[a\nb]] two [[c\nd]] three')).toEqual([
+    'action: Zero\nOne two three',
+  ]);
+});
+
 test('a note belongs to the element of its paragraph', () => {
   expect(parseScript('One [[a]]\n[[b\nc]]').elements[0].notes).toEqual([
     'a',

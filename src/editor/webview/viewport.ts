@@ -21,6 +21,7 @@ export function trackViewport({
 }: ViewportOptions): Extension {
   return ViewPlugin.define(view => {
     let timer: ReturnType<typeof setTimeout> | null = null;
+    let previousHeight = window.innerHeight;
 
     function scheduleReport(): void {
       timer ??= setTimeout(() => {
@@ -30,10 +31,13 @@ export function trackViewport({
     }
 
     function revealCaret(): void {
-      if (isTyping()) {
-        view.dispatch({
-          effects: EditorView.scrollIntoView(view.state.selection.main.head),
-        });
+      const { head } = view.state.selection.main;
+      const top = view.coordsAtPos(head)?.top ?? -1;
+      const wasVisibleBeforeShrinking =
+        top < previousHeight && window.innerHeight < previousHeight && top >= 0;
+      previousHeight = window.innerHeight;
+      if (isTyping() || wasVisibleBeforeShrinking) {
+        view.dispatch({ effects: EditorView.scrollIntoView(head) });
       }
     }
 

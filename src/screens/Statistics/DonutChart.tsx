@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/ui';
 import { cornerRadius, space, useTheme, type ColorName } from '../../theme';
@@ -16,6 +16,7 @@ interface Props {
   slices: readonly Slice[];
 }
 
+const LEGEND_WIDTH = 168;
 const SIZE = 104;
 const STROKE_WIDTH = 16;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -30,6 +31,7 @@ function sumCounts(slices: readonly Slice[]): number {
 export function DonutChart({ slices: allSlices }: Props): ReactElement {
   const { t } = useTranslation('tools');
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const formatShare = useFormatShare();
   const slices = allSlices.filter(slice => slice.count > 0);
   const total = sumCounts(slices);
@@ -60,7 +62,7 @@ export function DonutChart({ slices: allSlices }: Props): ReactElement {
           ))}
         </Svg>
       </View>
-      <View style={styles.legend}>
+      <View style={[styles.legend, { flexBasis: LEGEND_WIDTH * fontScale }]}>
         {slices.map(({ label, count, color }) => (
           <View key={label} accessible testID="slice" style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
@@ -90,7 +92,7 @@ const styles = StyleSheet.create({
   },
   // A circle's stroke starts at three o'clock.
   ring: { transform: [{ rotate: '-90deg' }] },
-  legend: { flexGrow: 1, flexBasis: 168, gap: space.sm },
+  legend: { flexGrow: 1, gap: space.sm },
   entry: {
     flexDirection: 'row',
     flexWrap: 'wrap',
