@@ -87,7 +87,7 @@ test('a participant’s change to a purged script uploads it again', async () =>
   ]);
 });
 
-test('a purge that a device slept through moves its script to Recently Deleted', async () => {
+test('a purge that a device slept through moves its script to Recently deleted', async () => {
   const { scriptId, deviceA, deviceB } = await shareScript(
     'One.',
     stack.apiUrl,

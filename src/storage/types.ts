@@ -17,7 +17,7 @@ export interface ScriptMetadata {
   title: string;
   createdAt: number;
   updatedAt: number;
-  /** Set while the script is in Recently Deleted. */
+  /** Set while the script is in Recently deleted. */
   deletedAt: number | null;
   /** Null until the script has been paginated. */
   pageCount: number | null;

@@ -92,7 +92,7 @@ async function addScript(
   }
 }
 
-/** The local text stays in Recently Deleted; restoring it uploads it again. */
+/** The local text stays in Recently deleted; restoring it uploads it again. */
 async function applyPurge(
   context: SyncContext,
   scriptId: string,
