@@ -6,7 +6,7 @@
     <p style="margin: 28px 0">
       <a
         href="{{ link }}"
-        style="padding: 14px 28px; border-radius: 999px; background: #137534; color: #fff; font-weight: 600; text-decoration: none"
+        style="padding: 14px 28px; border-radius: 999px; background: #127132; color: #fff; font-weight: 600; text-decoration: none"
         >Sign in</a
       >
     </p>

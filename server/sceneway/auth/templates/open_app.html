@@ -10,7 +10,7 @@
       main { max-width: 22rem; margin: 22vh auto 0; padding: 0 24px; text-align: center; }
       h1 { font-size: 28px; }
       p { color: #636366; }
-      a { display: block; margin-top: 28px; padding: 14px; border-radius: 999px; background: #137534; color: #fff; font-weight: 600; text-decoration: none; }
+      a { display: block; margin-top: 28px; padding: 14px; border-radius: 999px; background: #127132; color: #fff; font-weight: 600; text-decoration: none; }
       @media (prefers-color-scheme: dark) {
         body { background: #000; color: #f5f5f7; }
         p { color: #98989f; }
