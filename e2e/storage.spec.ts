@@ -5,6 +5,7 @@ import { createAccount, expect, test } from './support/fixtures';
 import {
   getScriptTitles,
   openScript,
+  readStoredValues,
   signInWithData,
   truncateChunks,
 } from './support/library';
@@ -51,7 +52,8 @@ test('a sentence typed just before backgrounding survives a kill', async ({
   await page.evaluate(() => Object.assign(window, { setTimeout: () => 0 }));
   await editor.paste('Nila runs.');
   await device.setAppState('background');
-  await editor.waitUntilSaved();
+  // The status line needs a timer too, so it cannot report this save.
+  await expect.poll(() => readStoredValues(page)).toContain('Nila runs.');
 
   await device.launch();
 

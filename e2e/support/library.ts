@@ -115,3 +115,17 @@ export async function selectScriptAction(
     device.page.getByRole('button', { name: 'Duplicate' }),
   ).toBeHidden();
 }
+
+/** Returns every value of the device's key-value store, joined. */
+export function readStoredValues(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open('storage');
+    await new Promise(resolve => (opening.onsuccess = resolve));
+    const reading = opening.result
+      .transaction('entries')
+      .objectStore('entries')
+      .getAll();
+    await new Promise(resolve => (reading.onsuccess = resolve));
+    return reading.result.join('\n');
+  });
+}
